@@ -1,0 +1,97 @@
+import type { Observation } from '../../types/models';
+import type { SqlConnection, SqlValue } from '../../types/services';
+import { getFirstRow } from './getFirstRow';
+import { OBSERVATION_SELECT_LIST, toColumnValues } from './observationColumns';
+
+/** Binds any number of ids as one JSON array, so SQLite's parameter limit does not apply. */
+const ID_CONDITION = 'id IN (SELECT value FROM json_each(?))';
+
+export function findObservation(sql: SqlConnection, observationId: string): Promise<Observation | null> {
+  return getFirstRow<Observation>(sql, `SELECT ${OBSERVATION_SELECT_LIST} FROM observations WHERE id = ?`, [
+    observationId,
+  ]);
+}
+
+/** Returns the existing records among `observationIds`, in no particular order. */
+export function listObservationsByIds(
+  sql: SqlConnection,
+  observationIds: readonly string[],
+): Promise<Observation[]> {
+  return sql.getAll<Observation>(
+    `SELECT ${OBSERVATION_SELECT_LIST} FROM observations WHERE ${ID_CONDITION}`,
+    [JSON.stringify(observationIds)],
+  );
+}
+
+export async function listSurveyIdsOfObservations(
+  sql: SqlConnection,
+  observationIds: readonly string[],
+): Promise<string[]> {
+  const rows = await sql.getAll<{ surveyId: string }>(
+    `SELECT DISTINCT survey_id AS surveyId FROM observations WHERE ${ID_CONDITION}`,
+    [JSON.stringify(observationIds)],
+  );
+  return rows.map((row) => row.surveyId);
+}
+
+/** `importedVersion` is the record's `updatedAt` in an archive, or null for a record created on this device. */
+export async function insertObservation(
+  sql: SqlConnection,
+  observation: Observation,
+  importedVersion: string | null = null,
+): Promise<void> {
+  const values = { ...toColumnValues(observation), imported_version: importedVersion };
+  const columns = Object.keys(values);
+  await sql.run(
+    `INSERT INTO observations (${columns.join(', ')}) VALUES (${columns.map(() => '?').join(', ')})`,
+    Object.values(values),
+  );
+}
+
+async function updateColumns(
+  sql: SqlConnection,
+  observationIds: readonly string[],
+  values: Record<string, SqlValue>,
+): Promise<void> {
+  const assignments = Object.keys(values).map((column) => `${column} = ?`);
+  await sql.run(`UPDATE observations SET ${assignments.join(', ')} WHERE ${ID_CONDITION}`, [
+    ...Object.values(values),
+    JSON.stringify(observationIds),
+  ]);
+}
+
+/** Writes only the defined `fields`. A null `importedVersion` marks the records as edited on this device. */
+export function updateObservationRows(
+  sql: SqlConnection,
+  observationIds: readonly string[],
+  fields: Partial<Observation>,
+  importedVersion: string | null = null,
+): Promise<void> {
+  return updateColumns(sql, observationIds, { ...toColumnValues(fields), imported_version: importedVersion });
+}
+
+/** A move is not an edit: `updated_at` and `imported_version` keep their values. */
+export function moveObservationRows(
+  sql: SqlConnection,
+  observationIds: readonly string[],
+  surveyId: string,
+): Promise<void> {
+  return updateColumns(sql, observationIds, { survey_id: surveyId });
+}
+
+/** Deletes the records, remembers their ids, and lists their photos in pending_file_deletions. */
+export async function deleteObservationRows(
+  sql: SqlConnection,
+  observationIds: readonly string[],
+): Promise<void> {
+  const parameters = [JSON.stringify(observationIds)];
+  await sql.run(
+    `INSERT OR IGNORE INTO pending_file_deletions (photo_path) SELECT photo_path FROM observations WHERE ${ID_CONDITION}`,
+    parameters,
+  );
+  await sql.run(
+    `INSERT OR IGNORE INTO deleted_observations (id) SELECT id FROM observations WHERE ${ID_CONDITION}`,
+    parameters,
+  );
+  await sql.run(`DELETE FROM observations WHERE ${ID_CONDITION}`, parameters);
+}

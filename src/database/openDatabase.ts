@@ -1,0 +1,42 @@
+import type { SqlConnection } from '../../types/services';
+import { CLASSIFIER_LABELS } from '../data/classifierLabels';
+import { STARTUP_STRINGS } from '../data/strings/startup';
+import { AppError } from '../domain/errors';
+import { createDatabase, type Database } from './database';
+import { getFirstRow } from './getFirstRow';
+import { MIGRATIONS } from './migrations';
+
+async function getSchemaVersion(sql: SqlConnection): Promise<number> {
+  const row = await getFirstRow<{ user_version: number }>(sql, 'PRAGMA user_version');
+  return row?.user_version ?? 0;
+}
+
+async function migrateSchema(sql: SqlConnection, currentVersion: number): Promise<void> {
+  for (const migration of MIGRATIONS.slice(currentVersion)) {
+    await sql.execute(migration);
+  }
+  for (const { key, displayName } of CLASSIFIER_LABELS) {
+    await sql.run('INSERT OR IGNORE INTO classifier_labels (key, display_name) VALUES (?, ?)', [
+      key,
+      displayName,
+    ]);
+  }
+  await sql.execute(`PRAGMA user_version = ${MIGRATIONS.length}`);
+}
+
+/** Migrates the schema in one transaction. Rejects, without writing, when the file is corrupt or newer. */
+export async function openDatabase(connection: SqlConnection): Promise<Database> {
+  const schemaVersion = await getSchemaVersion(connection);
+  if (schemaVersion > MIGRATIONS.length) {
+    throw new AppError(
+      `user_version is ${schemaVersion}, expected at most ${MIGRATIONS.length}`,
+      STARTUP_STRINGS.newerDatabase,
+    );
+  }
+  await connection.execute('PRAGMA foreign_keys = ON');
+  const database = createDatabase(connection);
+  if (schemaVersion < MIGRATIONS.length) {
+    await database.transact((sql) => migrateSchema(sql, schemaVersion));
+  }
+  return database;
+}

@@ -1,0 +1,46 @@
+import type { NameField, ObservationFilter } from '../../types/models';
+import type { SqlConnection } from '../../types/services';
+import { buildFilterClause } from './filterClause';
+import { getFirstRow } from './getFirstRow';
+import { KEY_COLUMNS } from './observationColumns';
+
+export interface SurveyTotals {
+  recordCount: number;
+  /** The number of distinct flower names. */
+  flowerCount: number;
+  /** The number of distinct insect names. */
+  insectCount: number;
+}
+
+/** Counts the records of `surveyId` (every survey when null) that match `filter`. */
+export async function countObservations(
+  sql: SqlConnection,
+  surveyId: string | null,
+  filter: ObservationFilter = {},
+): Promise<number> {
+  const { condition, parameters } = buildFilterClause(surveyId, filter);
+  const row = await getFirstRow<{ count: number }>(
+    sql,
+    `SELECT count(*) AS count FROM observations WHERE ${condition}`,
+    parameters,
+  );
+  return row?.count ?? 0;
+}
+
+async function countNames(sql: SqlConnection, surveyId: string, field: NameField): Promise<number> {
+  const column = KEY_COLUMNS[field];
+  const row = await getFirstRow<{ count: number }>(
+    sql,
+    `SELECT count(DISTINCT ${column}) AS count FROM observations WHERE survey_id = ? AND ${column} > ''`,
+    [surveyId],
+  );
+  return row?.count ?? 0;
+}
+
+export async function countTotals(sql: SqlConnection, surveyId: string): Promise<SurveyTotals> {
+  return {
+    recordCount: await countObservations(sql, surveyId),
+    flowerCount: await countNames(sql, surveyId, 'flowerName'),
+    insectCount: await countNames(sql, surveyId, 'insectName'),
+  };
+}

@@ -1,0 +1,57 @@
+import type { ObservationChanges } from '../../types/models';
+import type { SqlConnection } from '../../types/services';
+import {
+  deleteObservationRows,
+  listSurveyIdsOfObservations,
+  moveObservationRows,
+  updateObservationRows,
+} from '../database/observationRepository';
+import { updateSurveyActivity } from '../database/surveyRepository';
+import type { ChangeEvent } from './changeEvents';
+import { deletePendingPhotos } from './photoCleanup';
+import { getTimestamp, type AppRuntime } from './runtime';
+
+/** Writes `changes` inside the caller's transaction and returns the event to emit after the commit. */
+export async function applyObservationChanges(
+  sql: SqlConnection,
+  observationIds: readonly string[],
+  { surveyId: targetSurveyId, ...fields }: ObservationChanges,
+  timestamp: string,
+): Promise<ChangeEvent> {
+  const surveyIds = await listSurveyIdsOfObservations(sql, observationIds);
+  if (Object.keys(fields).length > 0) {
+    await updateObservationRows(sql, observationIds, { ...fields, updatedAt: timestamp });
+  }
+  if (targetSurveyId !== undefined) {
+    await moveObservationRows(sql, observationIds, targetSurveyId);
+    surveyIds.push(targetSurveyId);
+  }
+  await updateSurveyActivity(sql, surveyIds, timestamp);
+  return { surveyIds, observationIds };
+}
+
+/** Sets or moves the records in one transaction. Text in `changes` must already be in its stored form. */
+export async function updateObservations(
+  runtime: AppRuntime,
+  observationIds: readonly string[],
+  changes: ObservationChanges,
+): Promise<void> {
+  const event = await runtime.database.transact((sql) =>
+    applyObservationChanges(sql, observationIds, changes, getTimestamp(runtime)),
+  );
+  runtime.changeEvents.emit(event);
+}
+
+export async function deleteObservations(
+  runtime: AppRuntime,
+  observationIds: readonly string[],
+): Promise<void> {
+  const event = await runtime.database.transact(async (sql) => {
+    const surveyIds = await listSurveyIdsOfObservations(sql, observationIds);
+    await deleteObservationRows(sql, observationIds);
+    await updateSurveyActivity(sql, surveyIds, getTimestamp(runtime));
+    return { surveyIds, observationIds };
+  });
+  runtime.changeEvents.emit(event);
+  await deletePendingPhotos(runtime);
+}
