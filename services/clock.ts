@@ -1,0 +1,7 @@
+import type { Clock } from '../types/services';
+
+export const clock: Clock = {
+  getCurrentTime: () => new Date(),
+  // getTimezoneOffset counts minutes west of UTC, and can be fractional for historical dates.
+  getUtcOffsetMinutes: (instant) => 0 - Math.round(instant.getTimezoneOffset()),
+};

@@ -1,0 +1,45 @@
+import {
+  ImageManipulator,
+  type ImageManipulatorContext,
+  type ImageRef,
+  SaveFormat,
+} from 'expo-image-manipulator';
+
+import type { ImageProcessor, JpegOptions } from '../types/services';
+
+async function renderAndRelease(context: ImageManipulatorContext): Promise<ImageRef> {
+  try {
+    return await context.renderAsync();
+  } finally {
+    context.release();
+  }
+}
+
+async function saveJpeg(source: ImageRef, { crop, size, quality }: JpegOptions): Promise<string> {
+  const context = ImageManipulator.manipulate(source);
+  if (crop) {
+    context.crop({ originX: crop.x, originY: crop.y, width: crop.width, height: crop.height });
+  }
+  if (size) {
+    context.resize({ width: size.width, height: size.height });
+  }
+  const image = await renderAndRelease(context);
+  try {
+    const { uri } = await image.saveAsync({ format: SaveFormat.JPEG, compress: quality });
+    return uri;
+  } finally {
+    image.release();
+  }
+}
+
+export const imageProcessor: ImageProcessor = {
+  async open(uri) {
+    const image = await renderAndRelease(ImageManipulator.manipulate(uri));
+    return {
+      width: image.width,
+      height: image.height,
+      saveJpeg: (options) => saveJpeg(image, options),
+      release: () => image.release(),
+    };
+  },
+};
