@@ -1,0 +1,34 @@
+import { useEffect, useEffectEvent, type ComponentType } from 'react';
+
+import type { SvgRasterizerProps } from '../../types/services';
+
+/** A 1×1 PNG. */
+export const FAKE_PNG_BASE64 =
+  'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNk+M9QDwADhgGAWjR9awAAAABJRU5ErkJggg==';
+
+export interface FakeSvgRasterizer {
+  Component: ComponentType<SvgRasterizerProps>;
+  /** With `silent`, neither callback is called. */
+  mode: 'complete' | 'error' | 'silent';
+  requests: Pick<SvgRasterizerProps, 'svgXml' | 'width' | 'height'>[];
+}
+
+export function createFakeSvgRasterizer(): FakeSvgRasterizer {
+  function SvgRasterizer({ svgXml, width, height, onComplete, onError }: SvgRasterizerProps): null {
+    const rasterize = useEffectEvent(() => {
+      rasterizer.requests.push({ svgXml, width, height });
+      if (rasterizer.mode === 'complete') {
+        onComplete(FAKE_PNG_BASE64);
+      } else if (rasterizer.mode === 'error') {
+        onError(new Error(`rasterising ${width}×${height} pixels failed`));
+      }
+    });
+    useEffect(() => {
+      rasterize();
+    }, []);
+    return null;
+  }
+
+  const rasterizer: FakeSvgRasterizer = { Component: SvgRasterizer, mode: 'complete', requests: [] };
+  return rasterizer;
+}

@@ -1,0 +1,78 @@
+import { randomUUID } from 'node:crypto';
+
+import { MAX_PHOTO_EDGE_PX, THUMBNAIL_EDGE_PX } from '../../constants/limits';
+import { createFakeJpeg, PHONE_PHOTO_SIZE } from '../../dev/fakes/fakeJpeg';
+import { completeObservation, type ObservationSeed } from '../../dev/sampleData/completeObservation';
+import { insertObservationsInBulk } from '../../dev/sampleData/insertObservationsInBulk';
+import { replaceSuggestions } from '../../src/database/suggestionRepository';
+import { insertSurvey } from '../../src/database/surveyRepository';
+import { limitLongEdge } from '../../src/domain/imageSize';
+import { getThumbnailPath } from '../../src/domain/photoPaths';
+import { getTimestamp } from '../../src/operations/runtime';
+import type { Observation, Survey } from '../../types/models';
+import type { TestRuntime } from './createTestRuntime';
+
+const STORED_PHOTO_SIZE = limitLongEdge(PHONE_PHOTO_SIZE, MAX_PHOTO_EDGE_PX);
+const THUMBNAIL_SIZE = { width: THUMBNAIL_EDGE_PX, height: THUMBNAIL_EDGE_PX };
+
+/** Returns a record with a new id, empty names and no position, unless `fields` say otherwise. */
+export function buildObservation(fields: Partial<Observation> = {}): Observation {
+  return completeObservation({ id: randomUUID(), surveyId: randomUUID(), ...fields });
+}
+
+/** Returns `count` copies of `seed`, for `seedObservations`. */
+export function repeatSeed(count: number, seed: ObservationSeed = {}): ObservationSeed[] {
+  return Array.from({ length: count }, () => seed);
+}
+
+// The seed functions emit no change event, so call them before a screen shows the data.
+
+export async function seedSurvey(
+  runtime: TestRuntime,
+  name = 'みどり公園',
+  fields: Partial<Survey> = {},
+): Promise<Survey> {
+  const timestamp = getTimestamp(runtime);
+  const survey = { id: randomUUID(), name, createdAt: timestamp, updatedAt: timestamp, ...fields };
+  await runtime.database.transact((sql) => insertSurvey(sql, survey));
+  return survey;
+}
+
+/** Stores one record per seed, each with its own photo and thumbnail, and returns them in the order of `seeds`. */
+export async function seedObservations(
+  runtime: TestRuntime,
+  surveyId: string,
+  seeds: readonly ObservationSeed[],
+): Promise<Observation[]> {
+  const { fileSystem } = runtime.fakes;
+  const records = seeds.map(({ suggestions, ...fields }) => ({
+    observation: buildObservation({ surveyId, ...fields }),
+    suggestions,
+  }));
+  const observations = records.map((record) => record.observation);
+  await runtime.database.transact(async (sql) => {
+    await insertObservationsInBulk(sql, observations);
+    for (const { observation, suggestions } of records) {
+      if (suggestions) {
+        await replaceSuggestions(sql, observation.id, suggestions);
+      }
+    }
+  });
+  for (const { photoPath } of observations) {
+    fileSystem.putFile(fileSystem.getDocumentUri(photoPath), createFakeJpeg(STORED_PHOTO_SIZE));
+    fileSystem.putFile(
+      fileSystem.getDocumentUri(getThumbnailPath(photoPath)),
+      createFakeJpeg(THUMBNAIL_SIZE),
+    );
+  }
+  return observations;
+}
+
+export async function seedObservation(
+  runtime: TestRuntime,
+  surveyId: string,
+  seed: ObservationSeed = {},
+): Promise<Observation> {
+  const [observation] = await seedObservations(runtime, surveyId, [seed]);
+  return observation as Observation;
+}
