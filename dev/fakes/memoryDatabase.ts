@@ -10,8 +10,8 @@ export interface MemoryDatabase {
   openConnection(): Promise<SqlConnection>;
   /** For assertions and setup. It bypasses the app's queue, so it also sees uncommitted rows. */
   query<Row>(sql: string, parameters?: SqlValue[]): Row[];
-  /** While true, a write that needs a new page fails with "database or disk is full". Small rows can still fit. */
-  setFull(isFull: boolean): void;
+  /** While true, every `run` fails with SQLite's own "database or disk is full", as when no journal fits. */
+  setFull(value: boolean): void;
   /** Makes `openConnection` reject. */
   openError: Error | null;
 }
@@ -20,10 +20,23 @@ export interface MemoryDatabase {
 export function createMemoryDatabase(filePath?: string): MemoryDatabase {
   const sqlite = new Database(filePath);
 
+  let isFull = false;
+
+  function run(sql: string, parameters?: SqlValue[]): number {
+    if (isFull) {
+      // max_page_count alone lets small rows into existing pages, so this statement requests new ones.
+      sqlite.exec(
+        'CREATE TABLE overflow AS SELECT zeroblob((page_count + 1) * page_size) FROM pragma_page_count, pragma_page_size',
+      );
+    }
+    return sqlite.run(sql, parameters).changes;
+  }
+
   const database: MemoryDatabase = {
     openError: null,
     query: <Row>(sql: string, parameters?: SqlValue[]) => sqlite.all(sql, parameters) as Row[],
-    setFull(isFull) {
+    setFull(value) {
+      isFull = value;
       // SQLite raises a limit that is below the current page count to that count.
       sqlite.exec(`PRAGMA max_page_count = ${isFull ? 1 : DEFAULT_MAX_PAGE_COUNT}`);
     },
@@ -38,7 +51,7 @@ export function createMemoryDatabase(filePath?: string): MemoryDatabase {
       sqlite.exec('PRAGMA foreign_keys = OFF');
       return {
         execute: async (sql) => sqlite.exec(sql),
-        run: async (sql, parameters) => ({ changedRowCount: sqlite.run(sql, parameters).changes }),
+        run: async (sql, parameters) => ({ changedRowCount: run(sql, parameters) }),
         getAll: async (sql, parameters) => database.query(sql, parameters),
         close: async () => undefined,
       };
