@@ -74,6 +74,8 @@ export interface ObservationFilter {
   weathers?: Weather[];
 }
 
+export type RecordSortOrder = 'time' | 'flower';
+
 export interface Suggestion {
   rank: number;
   label: InsectGroupKey;

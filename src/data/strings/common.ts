@@ -49,3 +49,11 @@ export const WEATHER_LABELS: Record<Weather, string> = {
 };
 
 export const WEEKDAY_LABELS = ['日', '月', '火', '水', '木', '金', '土'] as const;
+
+export const GROUP_PICKER_STRINGS = {
+  title: 'なんのなかま？',
+  openGuide: '見わけ方を見る',
+  customLabel: 'ほかのなかまを書く',
+  customPlaceholder: 'れい：バッタ目',
+  clear: 'えらばない',
+} as const;

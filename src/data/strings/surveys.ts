@@ -1,6 +1,7 @@
 export const SURVEY_STRINGS = {
   listTitle: 'わたしの調査',
   create: '調査をつくる',
+  createTitle: 'あたらしい調査',
   createConfirm: 'つくる',
   nameLabel: '調査の名前',
   namePlaceholder: 'れい：みどり公園 5月',

@@ -1,0 +1,3 @@
+export function DraftRecoveryPrompt(): null {
+  return null;
+}

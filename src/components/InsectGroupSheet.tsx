@@ -1,0 +1,111 @@
+import { useNavigation } from '@react-navigation/native';
+import { useRef, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { COLORS } from '../../constants/colors';
+import { SPACING } from '../../constants/spacing';
+import { CLASSIFIER_LABELS, LABELS_BY_KEY } from '../data/classifierLabels';
+import { GROUP_SPRITES } from '../data/sprites';
+import { COMMON_STRINGS, GROUP_PICKER_STRINGS } from '../data/strings/common';
+import { findGroupKey } from '../domain/names';
+import { nameSchema, parseText } from '../domain/textSchemas';
+import { useAsyncAction } from '../hooks/useAsyncAction';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { Sheet } from './Sheet';
+import { Sprite } from './Sprite';
+import { TextButton } from './TextButton';
+import { TextField } from './TextField';
+import { Tile } from './Tile';
+
+interface InsectGroupSheetProps {
+  insectGroup: string | null;
+  /** Receives the stored form of the choice. The caller closes the sheet. */
+  onSelect(insectGroup: string | null): void;
+  onClose(): void;
+}
+
+export function InsectGroupSheet({ insectGroup, onSelect, onClose }: InsectGroupSheetProps): ReactElement {
+  const navigation = useNavigation();
+  const action = useAsyncAction();
+  const selectedKey = findGroupKey(insectGroup);
+  const initialText = selectedKey === null ? (insectGroup ?? '') : '';
+  const textRef = useRef(initialText);
+
+  function submitText(): void {
+    void action.run(async () => {
+      const name = parseText(nameSchema, textRef.current);
+      const groupKey = findGroupKey(name);
+      if (name === initialText) {
+        onClose();
+      } else {
+        onSelect(groupKey === null ? name || null : LABELS_BY_KEY[groupKey].displayName);
+      }
+    });
+  }
+
+  return (
+    // Closing applies the typed text, so that a tap outside does not discard it.
+    <Sheet title={GROUP_PICKER_STRINGS.title} onClose={submitText}>
+      <View style={styles.grid}>
+        {CLASSIFIER_LABELS.map(({ key, displayName, description }) => (
+          <Tile
+            key={key}
+            role="radio"
+            label={displayName}
+            isSelected={key === selectedKey}
+            onPress={() => onSelect(displayName)}
+            style={styles.tile}
+          >
+            <Sprite source={GROUP_SPRITES[key]} size={48} />
+            <AppText variant="label" align="center">
+              {displayName}
+            </AppText>
+            <AppText variant="caption" color={COLORS.textSecondary} align="center">
+              {description}
+            </AppText>
+          </Tile>
+        ))}
+      </View>
+      <View style={styles.links}>
+        <TextButton
+          icon="book-outline"
+          label={GROUP_PICKER_STRINGS.openGuide}
+          onPress={() => navigation.navigate('Guide')}
+        />
+        {insectGroup !== null && (
+          <TextButton
+            icon="close-circle-outline"
+            label={GROUP_PICKER_STRINGS.clear}
+            onPress={() => onSelect(null)}
+          />
+        )}
+      </View>
+      <TextField
+        label={GROUP_PICKER_STRINGS.customLabel}
+        placeholder={GROUP_PICKER_STRINGS.customPlaceholder}
+        defaultValue={initialText}
+        errorMessage={action.errorMessage}
+        returnKeyType="done"
+        onChangeText={(text) => {
+          textRef.current = text;
+        }}
+        onSubmitEditing={submitText}
+        accessory={
+          <IconButton
+            icon="checkmark"
+            label={COMMON_STRINGS.confirm}
+            color={COLORS.primary}
+            onPress={submitText}
+          />
+        }
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  tile: { flexBasis: '40%', flexGrow: 1, gap: 0, paddingHorizontal: SPACING.xs },
+  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+});

@@ -1,0 +1,3 @@
+export function useLibraryPick(_surveyId: string): () => void {
+  return () => undefined;
+}
