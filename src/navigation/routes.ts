@@ -1,0 +1,25 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { ObservationFilter } from '../../types/models';
+
+export type RouteParams = {
+  SurveyList: undefined;
+  SurveyDetail: { surveyId: string };
+  RecordList: { surveyId: string; title: string; filter: ObservationFilter };
+  NameManager: { surveyId: string };
+  Camera: { surveyId: string };
+  RecordEditor: { observationId: string };
+  Network: { surveyId: string };
+  Summary: { surveyId: string };
+  InteractionTable: { surveyId: string };
+  NetworkIndices: { surveyId: string };
+  /** Without `surveyId`, the screen exports every survey. */
+  Export: { surveyId?: string };
+  ArchiveImport: undefined;
+  Guide: undefined;
+  GuideTopic: { topicKey: string };
+  Settings: undefined;
+  Licences: undefined;
+};
+
+export type ScreenProps<Name extends keyof RouteParams> = NativeStackScreenProps<RouteParams, Name>;
