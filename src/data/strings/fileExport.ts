@@ -1,0 +1,10 @@
+export const FILE_EXPORT_STRINGS = {
+  failedTitle: '書き出せませんでした',
+  destinationTitle: 'ファイルができました',
+  share: 'ほかのアプリに送る',
+  shareDescription: '送り先は次の画面でえらびます',
+  saveToDirectory: 'フォルダに保存する',
+  saveToDirectoryDescription: 'この端末や SD カードに保存します',
+  saving: '保存しています',
+  saved: 'フォルダに保存しました',
+} as const;
