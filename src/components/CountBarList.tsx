@@ -1,0 +1,95 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../constants/spacing';
+import { NETWORK_STRINGS } from '../data/strings/network';
+import { AppText } from './AppText';
+import { Sprite } from './Sprite';
+import { Touchable } from './Touchable';
+
+export interface CountBarItem {
+  key: string;
+  name: string;
+  count: number;
+  sprite: number;
+  color: string;
+}
+
+interface CountBarRowProps {
+  item: CountBarItem;
+  /** The count of a full-length bar. */
+  maxCount: number;
+  /** Without it the row is static text. */
+  onPress?(): void;
+}
+
+/** One row, labelled like `タンポポ、9回`. A virtualised list renders it directly. */
+export function CountBarRow({ item, maxCount, onPress }: CountBarRowProps): ReactElement {
+  const countText = NETWORK_STRINGS.formatVisitCount(item.count);
+  const label = `${item.name}、${countText}`;
+  const content = (
+    <>
+      <Sprite source={item.sprite} size={32} />
+      <AppText variant="caption" style={styles.name}>
+        {item.name}
+      </AppText>
+      <View style={styles.track}>
+        <View
+          style={[styles.bar, { width: `${(item.count / maxCount) * 100}%`, backgroundColor: item.color }]}
+        />
+      </View>
+      <AppText variant="label" align="right" isCompact style={styles.count}>
+        {countText}
+      </AppText>
+    </>
+  );
+  return onPress ? (
+    <Touchable label={label} onPress={onPress} style={styles.row}>
+      {content}
+    </Touchable>
+  ) : (
+    <View accessible aria-label={label} style={styles.row}>
+      {content}
+    </View>
+  );
+}
+
+interface CountBarListProps<Item extends CountBarItem> {
+  items: readonly Item[];
+  onPressItem?(item: Item): void;
+}
+
+/** A horizontal bar chart. The largest count has a full-length bar. */
+export function CountBarList<Item extends CountBarItem>({
+  items,
+  onPressItem,
+}: CountBarListProps<Item>): ReactElement {
+  const maxCount = Math.max(1, ...items.map((item) => item.count));
+  return (
+    <View>
+      {items.map((item) => (
+        <CountBarRow
+          key={item.key}
+          item={item}
+          maxCount={maxCount}
+          onPress={onPressItem && (() => onPressItem(item))}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingVertical: SPACING.xxs,
+  },
+  // Fractions of the row rather than flex, so that a long count does not shift the start of its bar.
+  name: { width: '36%' },
+  track: { flex: 1 },
+  bar: { height: 14, minWidth: RADII.bar, borderRadius: RADII.bar },
+  count: { minWidth: 52 },
+});
