@@ -3,8 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { MAX_PHOTO_EDGE_PX, THUMBNAIL_EDGE_PX } from '../../constants/limits';
 import { createFakeJpeg, PHONE_PHOTO_SIZE } from '../../dev/fakes/fakeJpeg';
 import { completeObservation, type ObservationSeed } from '../../dev/sampleData/completeObservation';
-import { insertObservationsInBulk } from '../../dev/sampleData/insertObservationsInBulk';
-import { replaceSuggestions } from '../../src/database/suggestionRepository';
+import { buildSeedRecords, insertSeedRecords } from '../../dev/sampleData/seedRecords';
 import { insertSurvey } from '../../src/database/surveyRepository';
 import { limitLongEdge } from '../../src/domain/imageSize';
 import { getThumbnailPath } from '../../src/domain/photoPaths';
@@ -45,19 +44,9 @@ export async function seedObservations(
   seeds: readonly ObservationSeed[],
 ): Promise<Observation[]> {
   const { fileSystem } = runtime.fakes;
-  const records = seeds.map(({ suggestions, ...fields }) => ({
-    observation: buildObservation({ surveyId, ...fields }),
-    suggestions,
-  }));
+  const records = buildSeedRecords(surveyId, seeds, randomUUID);
+  await runtime.database.transact((sql) => insertSeedRecords(sql, records));
   const observations = records.map((record) => record.observation);
-  await runtime.database.transact(async (sql) => {
-    await insertObservationsInBulk(sql, observations);
-    for (const { observation, suggestions } of records) {
-      if (suggestions) {
-        await replaceSuggestions(sql, observation.id, suggestions);
-      }
-    }
-  });
   for (const { photoPath } of observations) {
     fileSystem.putFile(fileSystem.getDocumentUri(photoPath), createFakeJpeg(STORED_PHOTO_SIZE));
     fileSystem.putFile(

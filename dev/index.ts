@@ -1,0 +1,14 @@
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+
+import { App } from '../App';
+import { applyPageStyles } from './preview/pageStyles';
+import { createPreviewServices } from './preview/createPreviewServices';
+
+async function launchPreview(): Promise<void> {
+  applyPageStyles();
+  const services = await createPreviewServices();
+  registerRootComponent(() => createElement(App, { services }));
+}
+
+void launchPreview();

@@ -1,0 +1,23 @@
+import type { Size } from '../../types/services';
+import { fetchBytes } from './objectUrls';
+
+const JPEG_QUALITY = 0.9;
+
+export async function loadImage(url: string): Promise<HTMLImageElement> {
+  const image = new Image();
+  image.src = url;
+  await image.decode();
+  return image;
+}
+
+export function createCanvasContext({ width, height }: Size): CanvasRenderingContext2D {
+  const context = Object.assign(document.createElement('canvas'), { width, height }).getContext('2d');
+  if (context === null) {
+    throw new Error(`no 2d context is available for a ${width}×${height} canvas`);
+  }
+  return context;
+}
+
+export function encodeJpeg(context: CanvasRenderingContext2D): Promise<Uint8Array> {
+  return fetchBytes(context.canvas.toDataURL('image/jpeg', JPEG_QUALITY));
+}

@@ -1,0 +1,31 @@
+const { spawn } = require('node:child_process');
+const fs = require('node:fs');
+const path = require('node:path');
+
+const port = process.env.PREVIEW_PORT ?? '8081';
+
+// Expo serves public/ at the root, so the page loads the model's runtime from /litert/.
+const runtimeDirectory = path.resolve(require.resolve('@litertjs/core'), '../../wasm');
+fs.cpSync(runtimeDirectory, path.join(__dirname, 'public', 'litert'), { recursive: true });
+
+console.log(`Preview: http://localhost:${port}`);
+console.log(`With sample surveys: http://localhost:${port}/?sample=class`);
+
+const expo = spawn(
+  process.execPath,
+  [require.resolve('expo/bin/cli'), 'start', '--web', '--localhost', '--port', port],
+  {
+    cwd: __dirname,
+    stdio: 'inherit',
+    // Without these, Expo contacts its servers, downloads React Native DevTools and opens a browser.
+    env: {
+      ...process.env,
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      EXPO_UNSTABLE_HEADLESS: '1',
+      BROWSER: 'none',
+    },
+  },
+);
+process.on('SIGTERM', () => expo.kill());
+expo.on('exit', (exitCode) => process.exit(exitCode ?? 0));

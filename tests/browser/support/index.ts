@@ -1,0 +1,3 @@
+export * from './captureScreen';
+export * from './preview';
+export * from './test';
