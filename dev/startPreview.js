@@ -4,9 +4,10 @@ const path = require('node:path');
 
 const port = process.env.PREVIEW_PORT ?? '8081';
 
-// Expo serves public/ at the root, so the page loads the model's runtime from /litert/.
+// Expo serves this directory at the root, so the page loads the model's runtime from /litert/.
+const publicDirectory = path.join('.expo', 'public');
 const runtimeDirectory = path.resolve(require.resolve('@litertjs/core'), '../../wasm');
-fs.cpSync(runtimeDirectory, path.join(__dirname, 'public', 'litert'), { recursive: true });
+fs.cpSync(runtimeDirectory, path.join(__dirname, publicDirectory, 'litert'), { recursive: true });
 
 console.log(`Preview: http://localhost:${port}`);
 console.log(`With sample surveys: http://localhost:${port}/?sample=class`);
@@ -17,9 +18,10 @@ const expo = spawn(
   {
     cwd: __dirname,
     stdio: 'inherit',
-    // Without these, Expo contacts its servers, downloads React Native DevTools and opens a browser.
     env: {
       ...process.env,
+      EXPO_PUBLIC_FOLDER: publicDirectory,
+      // Without these, Expo contacts its servers, downloads React Native DevTools and opens a browser.
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
       EXPO_UNSTABLE_HEADLESS: '1',
