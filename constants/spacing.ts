@@ -11,3 +11,6 @@ export const MAX_CONTENT_WIDTH = 680;
 
 export const PRESSED_OPACITY = 0.6;
 export const DISABLED_OPACITY = 0.4;
+
+/** Below this window height, illustrations shrink so that the content stays visible. */
+export const SHORT_WINDOW_HEIGHT = 700;

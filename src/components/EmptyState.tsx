@@ -2,13 +2,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { COLORS } from '../../constants/colors';
-import { SCREEN_MARGIN, SPACING } from '../../constants/spacing';
+import { SCREEN_MARGIN, SHORT_WINDOW_HEIGHT, SPACING } from '../../constants/spacing';
 import { GROUP_SPRITES } from '../data/sprites';
 import { AppText } from './AppText';
 import { SpeechBubble } from './SpeechBubble';
 import { Sprite } from './Sprite';
-
-const SHORT_WINDOW_HEIGHT = 700;
 
 interface EmptyStateProps {
   title: string;

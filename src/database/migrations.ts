@@ -38,6 +38,7 @@ CREATE TABLE observations (
   CHECK ((latitude IS NULL) = (longitude IS NULL))
 ) STRICT;
 CREATE INDEX observations_by_time ON observations (survey_id, observed_at_epoch_ms);
+CREATE INDEX observations_by_date ON observations (survey_id, substr(observed_at, 1, 10));
 CREATE INDEX observations_by_flower ON observations (survey_id, flower_name_key, observed_at_epoch_ms DESC);
 CREATE INDEX observations_by_insect ON observations (survey_id, insect_name_key, flower_name_key);
 CREATE INDEX observations_by_group ON observations (survey_id, insect_group_key, flower_name_key);

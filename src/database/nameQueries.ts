@@ -28,31 +28,57 @@ export function listNameVariants(
   );
 }
 
-/** Maps each name key of `field` to its most frequent spelling. Katakana wins a tie against hiragana. */
+/** A name with all of its spellings. */
+export interface SurveyName {
+  key: string;
+  /** The most frequent spelling. Katakana wins a tie against hiragana. */
+  name: string;
+  recordCount: number;
+  variants: NameVariant[];
+}
+
+/** Returns the names of `field` in `surveyId` (every survey when null), in the order of their keys. */
+export async function listSurveyNames(
+  sql: SqlConnection,
+  surveyId: string | null,
+  field: NameField,
+): Promise<SurveyName[]> {
+  const namesByKey = new Map<string, SurveyName>();
+  for (const variant of await listNameVariants(sql, surveyId, field)) {
+    const surveyName = namesByKey.get(variant.key) ?? {
+      key: variant.key,
+      name: variant.name,
+      recordCount: 0,
+      variants: [],
+    };
+    surveyName.recordCount += variant.recordCount;
+    surveyName.variants.push(variant);
+    namesByKey.set(variant.key, surveyName);
+  }
+  return [...namesByKey.values()].sort((a, b) => (a.key < b.key ? -1 : 1));
+}
+
+/** Maps each name key of `field` to its most frequent spelling. */
 export async function getPreferredSpellings(
   sql: SqlConnection,
   surveyId: string | null,
   field: NameField,
 ): Promise<Map<string, string>> {
-  const spellings = new Map<string, string>();
-  for (const { key, name } of await listNameVariants(sql, surveyId, field)) {
-    if (!spellings.has(key)) {
-      spellings.set(key, name);
-    }
-  }
-  return spellings;
+  const surveyNames = await listSurveyNames(sql, surveyId, field);
+  return new Map(surveyNames.map(({ key, name }) => [key, name]));
 }
 
-/** Returns the ids of the records in `surveyId` whose `field` has one of the exact `spellings`. */
-export async function listIdsBySpellings(
+/** Returns the ids of the records in `surveyId` whose `field` has `key` and a spelling other than `name`. */
+export async function listIdsToRename(
   sql: SqlConnection,
   surveyId: string,
   field: NameField,
-  spellings: readonly string[],
+  key: string,
+  name: string,
 ): Promise<string[]> {
   const rows = await sql.getAll<{ id: string }>(
-    `SELECT id FROM observations WHERE survey_id = ? AND ${OBSERVATION_COLUMNS[field]} IN (SELECT value FROM json_each(?))`,
-    [surveyId, JSON.stringify(spellings)],
+    `SELECT id FROM observations WHERE survey_id = ? AND ${KEY_COLUMNS[field]} = ? AND ${OBSERVATION_COLUMNS[field]} <> ?`,
+    [surveyId, key, name],
   );
   return rows.map((row) => row.id);
 }

@@ -3,6 +3,7 @@ import type { SqlConnection } from '../../types/services';
 import { buildFilterClause } from './filterClause';
 import { getFirstRow } from './getFirstRow';
 import { KEY_COLUMNS } from './observationColumns';
+import { findSurvey } from './surveyRepository';
 
 export interface SurveyTotals {
   recordCount: number;
@@ -43,4 +44,21 @@ export async function countTotals(sql: SqlConnection, surveyId: string): Promise
     flowerCount: await countNames(sql, surveyId, 'flowerName'),
     insectCount: await countNames(sql, surveyId, 'insectName'),
   };
+}
+
+export interface SurveyDetails extends SurveyTotals {
+  id: string;
+  name: string;
+  /** The number of records that lack the flower name or the insect name. */
+  incompleteCount: number;
+}
+
+/** Returns null when the survey does not exist. */
+export async function findSurveyDetails(sql: SqlConnection, surveyId: string): Promise<SurveyDetails | null> {
+  const survey = await findSurvey(sql, surveyId);
+  if (survey === null) {
+    return null;
+  }
+  const incompleteCount = await countObservations(sql, surveyId, { incompleteField: 'insectName' });
+  return { id: survey.id, name: survey.name, incompleteCount, ...(await countTotals(sql, surveyId)) };
 }

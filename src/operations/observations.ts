@@ -1,5 +1,6 @@
-import type { ObservationChanges } from '../../types/models';
+import type { NameField, ObservationChanges } from '../../types/models';
 import type { SqlConnection } from '../../types/services';
+import { listIdsToRename } from '../database/nameQueries';
 import {
   deleteObservationRows,
   listSurveyIdsOfObservations,
@@ -39,6 +40,21 @@ export async function updateObservations(
   const event = await runtime.database.transact((sql) =>
     applyObservationChanges(sql, observationIds, changes, getTimestamp(runtime)),
   );
+  runtime.changeEvents.emit(event);
+}
+
+/** In one transaction, sets `field` to `name` in every record of `surveyId` whose name has `key`. */
+export async function renameObservationName(
+  runtime: AppRuntime,
+  surveyId: string,
+  field: NameField,
+  key: string,
+  name: string,
+): Promise<void> {
+  const event = await runtime.database.transact(async (sql) => {
+    const observationIds = await listIdsToRename(sql, surveyId, field, key, name);
+    return applyObservationChanges(sql, observationIds, { [field]: name }, getTimestamp(runtime));
+  });
   runtime.changeEvents.emit(event);
 }
 
