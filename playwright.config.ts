@@ -12,7 +12,7 @@ process.env.PLAYWRIGHT_RUN_ID ??= String(process.pid);
 
 /** Returns undefined when none is on PATH; Playwright then uses the Chromium that it installed. */
 function findChromium(): string | undefined {
-  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const directories: string[] = (process.env.PATH ?? '').split(path.delimiter);
   return CHROMIUM_COMMANDS.flatMap((command) =>
     directories.map((directory) => path.join(directory, command)),
   ).find(existsSync);
