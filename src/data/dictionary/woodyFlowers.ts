@@ -1,0 +1,97 @@
+import type { NamesByFamily } from './types';
+
+/** Trees, shrubs and woody climbers. */
+export const WOODY_FLOWERS: NamesByFamily = {
+  バラ科: [
+    { name: 'ソメイヨシノ', scientificName: 'Cerasus × yedoensis', aliases: ['染井吉野'] },
+    { name: 'ヤマザクラ', scientificName: 'Cerasus jamasakura', aliases: ['山桜'] },
+    { name: 'ウメ', scientificName: 'Prunus mume', aliases: ['梅'] },
+    { name: 'モモ', scientificName: 'Prunus persica', aliases: ['桃'] },
+    { name: 'リンゴ', scientificName: 'Malus domestica', aliases: ['セイヨウリンゴ', '林檎'] },
+    { name: 'ナシ', scientificName: 'Pyrus pyrifolia', aliases: ['梨'] },
+    { name: 'ビワ', scientificName: 'Eriobotrya japonica', aliases: ['枇杷'] },
+    { name: 'ユキヤナギ', scientificName: 'Spiraea thunbergii', aliases: ['雪柳'] },
+    { name: 'コデマリ', scientificName: 'Spiraea cantoniensis', aliases: ['小手毬'] },
+    { name: 'シモツケ', scientificName: 'Spiraea japonica' },
+    { name: 'ヤマブキ', scientificName: 'Kerria japonica', aliases: ['山吹'] },
+    { name: 'ノイバラ', scientificName: 'Rosa multiflora', aliases: ['ノバラ', '野茨'] },
+    { name: 'ハマナス', scientificName: 'Rosa rugosa' },
+    { name: 'シャリンバイ', scientificName: 'Rhaphiolepis indica', aliases: ['車輪梅'] },
+    { name: 'ボケ', scientificName: 'Chaenomeles speciosa', aliases: ['木瓜'] },
+  ],
+  ツツジ科: [
+    { name: 'サツキ', scientificName: 'Rhododendron indicum', aliases: ['皐月'] },
+    { name: 'ヒラドツツジ', scientificName: 'Rhododendron × pulchrum' },
+    { name: 'ヤマツツジ', scientificName: 'Rhododendron kaempferi' },
+    { name: 'ドウダンツツジ', scientificName: 'Enkianthus perulatus' },
+    { name: 'アセビ', scientificName: 'Pieris japonica', aliases: ['馬酔木'] },
+  ],
+  マメ科: [
+    { name: 'フジ', scientificName: 'Wisteria floribunda', aliases: ['ノダフジ', '藤'] },
+    { name: 'ヤマハギ', scientificName: 'Lespedeza bicolor', aliases: ['山萩'] },
+    { name: 'ミヤギノハギ', scientificName: 'Lespedeza thunbergii' },
+    { name: 'ネムノキ', scientificName: 'Albizia julibrissin', aliases: ['合歓木'] },
+    { name: 'ニセアカシア', scientificName: 'Robinia pseudoacacia', aliases: ['ハリエンジュ'] },
+    { name: 'エンジュ', scientificName: 'Styphnolobium japonicum' },
+  ],
+  スイカズラ科: [
+    {
+      name: 'アベリア',
+      scientificName: 'Abelia × grandiflora',
+      aliases: ['ハナゾノツクバネウツギ', 'ハナツクバネウツギ'],
+    },
+    { name: 'スイカズラ', scientificName: 'Lonicera japonica', aliases: ['忍冬'] },
+    { name: 'タニウツギ', scientificName: 'Weigela hortensis' },
+  ],
+  アジサイ科: [
+    { name: 'アジサイ', scientificName: 'Hydrangea macrophylla', aliases: ['紫陽花'] },
+    { name: 'ガクアジサイ', scientificName: 'Hydrangea macrophylla', aliases: ['額紫陽花'] },
+    { name: 'ウツギ', scientificName: 'Deutzia crenata', aliases: ['ウノハナ', '卯の花'] },
+  ],
+  ツバキ科: [
+    { name: 'ヤブツバキ', scientificName: 'Camellia japonica', aliases: ['藪椿'] },
+    { name: 'サザンカ', scientificName: 'Camellia sasanqua', aliases: ['山茶花'] },
+    { name: 'チャノキ', scientificName: 'Camellia sinensis', aliases: ['茶の木'] },
+  ],
+  モクセイ科: [
+    { name: 'キンモクセイ', scientificName: 'Osmanthus fragrans', aliases: ['金木犀'] },
+    { name: 'ネズミモチ', scientificName: 'Ligustrum japonicum' },
+    { name: 'トウネズミモチ', scientificName: 'Ligustrum lucidum' },
+    { name: 'イボタノキ', scientificName: 'Ligustrum obtusifolium' },
+    { name: 'レンギョウ', scientificName: 'Forsythia suspensa' },
+  ],
+  アオイ科: [
+    { name: 'ムクゲ', scientificName: 'Hibiscus syriacus', aliases: ['木槿'] },
+    { name: 'フヨウ', scientificName: 'Hibiscus mutabilis', aliases: ['芙蓉'] },
+  ],
+  ミカン科: [
+    { name: 'ウンシュウミカン', scientificName: 'Citrus unshiu', aliases: ['温州ミカン'] },
+    { name: 'ユズ', scientificName: 'Citrus junos', aliases: ['柚子'] },
+  ],
+  ミズキ科: [
+    { name: 'ハナミズキ', scientificName: 'Cornus florida', aliases: ['アメリカヤマボウシ', '花水木'] },
+    { name: 'ヤマボウシ', scientificName: 'Cornus kousa', aliases: ['山法師'] },
+  ],
+  シソ科: [
+    { name: 'クサギ', scientificName: 'Clerodendrum trichotomum', aliases: ['臭木'] },
+    { name: 'コムラサキ', scientificName: 'Callicarpa dichotoma' },
+  ],
+  オトギリソウ科: [
+    { name: 'ビヨウヤナギ', scientificName: 'Hypericum monogynum' },
+    { name: 'キンシバイ', scientificName: 'Hypericum patulum', aliases: ['金糸梅'] },
+  ],
+  モクレン科: [{ name: 'コブシ', scientificName: 'Magnolia kobus', aliases: ['辛夷'] }],
+  ウコギ科: [{ name: 'ヤツデ', scientificName: 'Fatsia japonica', aliases: ['八手'] }],
+  ブナ科: [{ name: 'クリ', scientificName: 'Castanea crenata', aliases: ['栗'] }],
+  カキノキ科: [{ name: 'カキ', scientificName: 'Diospyros kaki', aliases: ['カキノキ', '柿'] }],
+  エゴノキ科: [{ name: 'エゴノキ', scientificName: 'Styrax japonicus' }],
+  ミソハギ科: [{ name: 'サルスベリ', scientificName: 'Lagerstroemia indica', aliases: ['百日紅'] }],
+  クマツヅラ科: [{ name: 'ランタナ', scientificName: 'Lantana camara', aliases: ['シチヘンゲ'] }],
+  ゴマノハグサ科: [{ name: 'ブッドレア', scientificName: 'Buddleja davidii', aliases: ['フサフジウツギ'] }],
+  アカネ科: [{ name: 'クチナシ', scientificName: 'Gardenia jasminoides', aliases: ['梔子'] }],
+  メギ科: [{ name: 'ナンテン', scientificName: 'Nandina domestica', aliases: ['南天'] }],
+  トベラ科: [{ name: 'トベラ', scientificName: 'Pittosporum tobira' }],
+  リョウブ科: [{ name: 'リョウブ', scientificName: 'Clethra barbinervis' }],
+  ジンチョウゲ科: [{ name: 'ジンチョウゲ', scientificName: 'Daphne odora', aliases: ['沈丁花'] }],
+  ムクロジ科: [{ name: 'トチノキ', scientificName: 'Aesculus turbinata', aliases: ['栃の木'] }],
+};
