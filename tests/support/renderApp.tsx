@@ -10,10 +10,12 @@ import { createTestRuntime, type TestRuntime } from './createTestRuntime';
 
 export * from './userActions';
 
+const SURVEY_LIST_TEXT = new RegExp(`^(${SURVEY_STRINGS.listTitle}|${SURVEY_STRINGS.emptyTitle})$`);
+
 configure({ asyncUtilTimeout: 10_000 });
 
 export interface LaunchOptions {
-  /** Text that marks the end of the launch. Defaults to the survey list's title. */
+  /** Text that marks the end of the launch. Defaults to the title of the survey list or of its empty state. */
   expectedText?: string | RegExp;
 }
 
@@ -36,7 +38,7 @@ export interface RenderedApp<Seeded> extends FakeDevice {
 /** Renders the app and returns a function that kills it. */
 async function launchApp(
   services: AppServices,
-  { expectedText = SURVEY_STRINGS.listTitle }: LaunchOptions,
+  { expectedText = SURVEY_LIST_TEXT }: LaunchOptions,
 ): Promise<() => Promise<void>> {
   let isKilled = false;
   const killableServices = interceptStorageCalls(services, () =>
