@@ -4,14 +4,18 @@ import { StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../constants/spacing';
 import { NETWORK_STRINGS } from '../data/strings/network';
 import { AppText } from './AppText';
+import { Icon } from './Icon';
 import { Sprite } from './Sprite';
 import { Touchable } from './Touchable';
+
+const SPRITE_SIZE = 32;
 
 export interface CountBarItem {
   key: string;
   name: string;
   count: number;
-  sprite: number;
+  /** Null shows a question mark. */
+  sprite: number | null;
   color: string;
 }
 
@@ -29,7 +33,11 @@ export function CountBarRow({ item, maxCount, onPress }: CountBarRowProps): Reac
   const label = `${item.name}、${countText}`;
   const content = (
     <>
-      <Sprite source={item.sprite} size={32} />
+      {item.sprite === null ? (
+        <Icon name="help-circle-outline" size={SPRITE_SIZE} color={item.color} />
+      ) : (
+        <Sprite source={item.sprite} size={SPRITE_SIZE} />
+      )}
       <AppText variant="caption" style={styles.name}>
         {item.name}
       </AppText>
