@@ -6,6 +6,8 @@ function formatRange(min: number, max: number): string {
 
 export const NETWORK_STRINGS = {
   title: '花と虫のつながり',
+  plants: '花',
+  insects: '虫',
   widthLegend: '太さ＝きた回数',
   radiusLegend: '大きさ＝記録の数',
   unlistedGroup: 'ほかのなかま・未記入',
