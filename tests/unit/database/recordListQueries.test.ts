@@ -1,0 +1,73 @@
+import { listObservationIds, loadRecordList } from '../../../src/database/recordListQueries';
+import { createTestRuntime } from '../../support/createTestRuntime';
+import { repeatSeed, seedObservations, seedSurvey } from '../../support/factories';
+
+async function createSurveyOf(seeds) {
+  const runtime = await createTestRuntime();
+  const { id: surveyId } = await seedSurvey(runtime);
+  const observations = await seedObservations(runtime, surveyId, seeds);
+  return {
+    ids: observations.map((observation) => observation.id),
+    loadList: (request = {}, cache = new Map()) =>
+      runtime.database.read((sql) =>
+        loadRecordList(sql, { surveyId, filter: {}, sortOrder: 'time', limit: 10, ...request }, cache),
+      ),
+    listIds: (filter) => runtime.database.read((sql) => listObservationIds(sql, surveyId, filter)),
+  };
+}
+
+test('records are ordered by instant, not by local time', async () => {
+  const { ids, loadList } = await createSurveyOf([
+    { observedAt: '2026-05-17T09:00:00-05:00' },
+    { observedAt: '2026-05-17T20:00:00+09:00' },
+  ]);
+
+  const { items } = await loadList();
+
+  expect(items.filter((item) => item.type === 'record').map((item) => item.id)).toEqual(ids);
+});
+
+test('a section counts its records beyond the limit', async () => {
+  const { loadList } = await createSurveyOf(repeatSeed(25));
+
+  expect((await loadList()).items[0]).toMatchObject({ name: '2026-05-17', recordCount: 25 });
+});
+
+test('a flower section takes the most frequent spelling', async () => {
+  const { loadList } = await createSurveyOf([
+    { flowerName: 'タンポポ' },
+    ...repeatSeed(2, { flowerName: 'たんぽぽ' }),
+  ]);
+
+  expect((await loadList({ sortOrder: 'flower' })).items[0]).toMatchObject({
+    name: 'たんぽぽ',
+    recordCount: 3,
+  });
+});
+
+test('field case 15: a reload reads only the record that left the cache', async () => {
+  const { ids, loadList } = await createSurveyOf(repeatSeed(10));
+  const cache = new Map();
+  await loadList({}, cache);
+  cache.delete(ids[3]);
+  const setEntry = jest.spyOn(cache, 'set');
+
+  await loadList({}, cache);
+
+  expect(setEntry.mock.calls.map(([id]) => id)).toEqual([ids[3]]);
+});
+
+test('search treats SQL wildcards and quotes as text', async () => {
+  const { ids, listIds } = await createSurveyOf([{ memo: "100%'_" }, { memo: '1000' }]);
+
+  expect(await listIds({ searchText: "0%'_" })).toEqual([ids[0]]);
+});
+
+test('search requires every term', async () => {
+  const { ids, listIds } = await createSurveyOf([
+    { flowerName: 'タンポポ', insectName: 'アブ' },
+    { flowerName: 'タンポポ' },
+  ]);
+
+  expect(await listIds({ searchText: 'あぶ　たんぽぽ' })).toEqual([ids[0]]);
+});
