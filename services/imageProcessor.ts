@@ -4,8 +4,9 @@ import {
   type ImageRef,
   SaveFormat,
 } from 'expo-image-manipulator';
+import { Platform } from 'react-native';
 
-import type { ImageProcessor, JpegOptions } from '../types/services';
+import type { ImageProcessor, JpegOptions, Size } from '../types/services';
 
 async function renderAndRelease(context: ImageManipulatorContext): Promise<ImageRef> {
   try {
@@ -15,12 +16,25 @@ async function renderAndRelease(context: ImageManipulatorContext): Promise<Image
   }
 }
 
+/** Android's bilinear filter skips pixels below half scale, which aliases thumbnails and the model's input. */
+function halveTowards(context: ImageManipulatorContext, sourceSize: Size, targetSize: Size): void {
+  let { width, height } = sourceSize;
+  while (width > targetSize.width * 2 && height > targetSize.height * 2) {
+    width = Math.ceil(width / 2);
+    height = Math.ceil(height / 2);
+    context.resize({ width, height });
+  }
+}
+
 async function saveJpeg(source: ImageRef, { crop, size, quality }: JpegOptions): Promise<string> {
   const context = ImageManipulator.manipulate(source);
   if (crop) {
     context.crop({ originX: crop.x, originY: crop.y, width: crop.width, height: crop.height });
   }
   if (size) {
+    if (Platform.OS === 'android') {
+      halveTowards(context, crop ?? source, size);
+    }
     context.resize({ width: size.width, height: size.height });
   }
   const image = await renderAndRelease(context);
