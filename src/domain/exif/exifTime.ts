@@ -32,7 +32,7 @@ function parseExifDate(value: unknown): string | undefined {
 
 function readFileOffset(fileBytes: Uint8Array, offsetTag: OffsetTag): string | undefined {
   try {
-    const tags = loadTags(fileBytes.slice().buffer, { includeTags: { exif: [offsetTag] } });
+    const tags = loadTags(new Uint8Array(fileBytes).buffer, { includeTags: { exif: [offsetTag] } });
     return offsetSchema.safeParse(tags[offsetTag]?.description).data;
   } catch {
     // exifreader throws for an unknown format, and for some headers that end after `fileBytes`.
