@@ -25,4 +25,13 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 80 }),
 }));
 
+// flash-list sets state one frame after its first layout, which would race with the end of act().
+jest.mock('@shopify/flash-list/dist/recyclerview/hooks/useUnmountAwareCallbacks', () => {
+  const immediateFrame = { requestAnimationFrame: (callback: FrameRequestCallback) => callback(Date.now()) };
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/hooks/useUnmountAwareCallbacks'),
+    useUnmountAwareAnimationFrame: () => immediateFrame,
+  };
+});
+
 setUpReanimated();

@@ -41,7 +41,6 @@ const backListeners = new Set<() => boolean | null | undefined>();
 const appStateListeners = new Set<(status: AppStateStatus) => void>();
 
 beforeEach(() => {
-  // The iOS implementation ignores listeners. This one lets a back-button test run under both presets.
   jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_eventName, listener) => {
     backListeners.add(listener);
     return { remove: () => void backListeners.delete(listener) };
@@ -54,7 +53,10 @@ beforeEach(() => {
   });
 });
 
-/** Presses Android's back button. Returns false when no listener handles it, so that the app would exit. */
+/**
+ * Presses Android's back button. Returns false when no listener handles it, so that the app would exit. The navigator
+ * responds under both presets; dialogs and sheets only under Android's.
+ */
 export function pressAndroidBack(): Promise<boolean> {
   return act(async () => [...backListeners].reverse().some((listener) => listener()));
 }
