@@ -1,6 +1,6 @@
 import 'react-native-gesture-handler/jestSetup';
 
-import { setUpTests as setUpReanimated } from 'react-native-reanimated';
+import { Platform } from 'react-native';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/lib/module/mock'));
 jest.mock('react-native-keyboard-controller', () =>
@@ -34,4 +34,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/hooks/useUnmountAwareCallbacks'
   };
 });
 
-setUpReanimated();
+// React Native's switch that ends each Animated animation at once; the toast would otherwise set state on every frame.
+// It is read when Animated loads, so it precedes the import of Reanimated.
+Object.defineProperty(Platform, 'isDisableAnimations', { value: true });
+jest.requireActual('react-native-reanimated').setUpTests();
