@@ -46,7 +46,31 @@ export function InsectGroupSheet({ insectGroup, onSelect, onClose }: InsectGroup
 
   return (
     // Closing applies the typed text, so that a tap outside does not discard it.
-    <Sheet title={GROUP_PICKER_STRINGS.title} onClose={submitText}>
+    <Sheet
+      title={GROUP_PICKER_STRINGS.title}
+      onClose={submitText}
+      footer={
+        <TextField
+          label={GROUP_PICKER_STRINGS.customLabel}
+          placeholder={GROUP_PICKER_STRINGS.customPlaceholder}
+          defaultValue={initialText}
+          errorMessage={action.errorMessage}
+          returnKeyType="done"
+          onChangeText={(text) => {
+            textRef.current = text;
+          }}
+          onSubmitEditing={submitText}
+          accessory={
+            <IconButton
+              icon="checkmark"
+              label={COMMON_STRINGS.confirm}
+              color={COLORS.primary}
+              onPress={submitText}
+            />
+          }
+        />
+      }
+    >
       <View style={styles.grid}>
         {CLASSIFIER_LABELS.map(({ key, displayName, description }) => (
           <Tile
@@ -81,25 +105,6 @@ export function InsectGroupSheet({ insectGroup, onSelect, onClose }: InsectGroup
           />
         )}
       </View>
-      <TextField
-        label={GROUP_PICKER_STRINGS.customLabel}
-        placeholder={GROUP_PICKER_STRINGS.customPlaceholder}
-        defaultValue={initialText}
-        errorMessage={action.errorMessage}
-        returnKeyType="done"
-        onChangeText={(text) => {
-          textRef.current = text;
-        }}
-        onSubmitEditing={submitText}
-        accessory={
-          <IconButton
-            icon="checkmark"
-            label={COMMON_STRINGS.confirm}
-            color={COLORS.primary}
-            onPress={submitText}
-          />
-        }
-      />
     </Sheet>
   );
 }

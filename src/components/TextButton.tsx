@@ -40,6 +40,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.xs,
+    paddingHorizontal: SPACING.xs,
   },
   label: { flexShrink: 1 },
 });

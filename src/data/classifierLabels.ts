@@ -5,8 +5,8 @@ export const LABELS_BY_KEY: Record<InsectGroupKey, ClassifierLabel> = {
   lepidoptera: { key: 'lepidoptera', displayName: 'チョウ目', description: 'チョウ・ガのなかま' },
   diptera: { key: 'diptera', displayName: 'ハエ目', description: 'ハエ・アブのなかま' },
   coleoptera: { key: 'coleoptera', displayName: '甲虫目', description: 'コガネムシのなかま' },
-  hemiptera: { key: 'hemiptera', displayName: 'カメムシ目', description: 'カメムシ・セミのなかま' },
-  other: { key: 'other', displayName: 'その他', description: 'バッタ・トンボ・クモなど' },
+  hemiptera: { key: 'hemiptera', displayName: 'カメムシ目', description: 'カメムシのなかま' },
+  other: { key: 'other', displayName: 'その他', description: 'バッタ・クモなど' },
 };
 
 export const CLASSIFIER_LABELS: ClassifierLabel[] = INSECT_GROUP_KEYS.map((key) => LABELS_BY_KEY[key]);

@@ -54,7 +54,7 @@ test('the confirmation states the count, field and value', async () => {
   await pressButton('天気');
   await pressByRole('radio', '天気、雨');
 
-  expect(await screen.findByText('2件の天気を「雨」にしますか？')).toBeOnTheScreen();
+  expect(await screen.findByText('2件の天気を 「雨」にしますか？')).toBeOnTheScreen();
 });
 
 test('a group typed in hiragana is stored as the bundled display name', async () => {
@@ -76,7 +76,7 @@ test('the selected records move to a survey created in the picker', async () => 
   await pressButton('調査をつくる');
   await enterText('調査の名前', '花だん');
   await pressButton('つくる');
-  await screen.findByText('2件を「花だん」にうつしますか？');
+  await screen.findByText('2件を「花だん」に うつしますか？');
   await pressButton('うつす');
 
   expect(listColumn(app, '(SELECT name FROM surveys WHERE id = survey_id)')).toEqual([

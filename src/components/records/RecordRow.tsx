@@ -9,6 +9,7 @@ import { BEHAVIOUR_LABELS } from '../../data/strings/common';
 import { RECORD_LIST_STRINGS } from '../../data/strings/records';
 import { formatShortDate, formatTime } from '../../domain/dateTime';
 import { findGroupKey } from '../../domain/names';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { AppText } from '../AppText';
 import { cardStyles } from '../Card';
 import { Icon } from '../Icon';
@@ -38,6 +39,7 @@ function formatDetails({ observedAt, behaviour, insectGroup, observerName }: Obs
 }
 
 export function RecordRow({ observation, isSelected, onPress, onLongPress }: RecordRowProps): ReactElement {
+  const isNarrow = useIsNarrowLayout();
   const groupKey = findGroupKey(observation.insectGroup);
   const insectText = observation.insectName || RECORD_LIST_STRINGS.unidentifiedInsect;
   const flowerText = observation.flowerName || RECORD_LIST_STRINGS.unidentifiedFlower;
@@ -55,8 +57,8 @@ export function RecordRow({ observation, isSelected, onPress, onLongPress }: Rec
       onLongPress={onLongPress}
       style={[cardStyles.surface, styles.row, isSelected && cardStyles.selected]}
     >
-      <PhotoThumbnail photoPath={observation.photoPath} size={72} />
-      <View style={layoutStyles.fill}>
+      <PhotoThumbnail photoPath={observation.photoPath} size={isNarrow ? 56 : 72} />
+      <View style={styles.texts}>
         <AppText
           variant="label"
           color={observation.insectName ? COLORS.textPrimary : COLORS.warningText}
@@ -91,10 +93,11 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.md,
+    gap: SPACING.sm,
     marginBottom: SPACING.sm,
     padding: SPACING.sm,
     paddingRight: SPACING.md,
   },
+  texts: { flex: 1, paddingLeft: SPACING.xs },
   flowerLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
 });

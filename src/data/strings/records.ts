@@ -11,7 +11,7 @@ export const RECORD_LIST_STRINGS = {
   addFromCamera: '写真をとる',
   addFromLibrary: 'アルバムからえらぶ',
   noMatchTitle: 'あてはまる記録はありません',
-  noMatchMessage: 'ことばや条件をかえて、さがしてみてください。',
+  noMatchMessage: 'ことばや条件をかえてみてください。',
   allCompleteTitle: '名前がぜんぶそろいました',
   formatIncomplete: (count: number): string => `名前まだ ${count}`,
   formatDay: (date: string, weekday: string): string => `${date}（${weekday}）`,
@@ -27,7 +27,7 @@ export const TOOLBAR_STRINGS = {
 
 export const SELECTION_STRINGS = {
   start: '記録をえらぶ',
-  startDescription: 'まとめて、なおす・うつす・削除する',
+  startDescription: 'まとめてなおす・うつす・削除',
   stop: 'えらぶのをやめる',
   selectAll: 'すべて',
   edit: 'なおす',
@@ -40,10 +40,10 @@ export const SELECTION_STRINGS = {
   emptyValue: 'なし',
   formatTitle: (count: number): string => (count === 0 ? '記録をえらぶ' : `${count}件をえらんだ`),
   formatChangeTitle: (count: number, fieldLabel: string, value: string): string =>
-    `${count}件の${fieldLabel}を「${value}」にしますか？`,
+    `${count}件の${fieldLabel}を\n「${value}」にしますか？`,
   formatChanged: (count: number): string => `${count}件をなおしました`,
   formatMoveTitle: (count: number, surveyName: string): string =>
-    `${count}件を「${surveyName}」にうつしますか？`,
+    `${count}件を「${surveyName}」に\nうつしますか？`,
   formatMoved: (count: number): string => `${count}件をうつしました`,
   formatDeleteTitle: (count: number): string => `${count}件の記録を削除しますか？`,
   deleteMessage: 'えらんだ記録と写真が消えます。もとにはもどせません。',

@@ -24,9 +24,9 @@ export const SURVEY_STRINGS = {
     lastDate === null
       ? `${recordCount}件・まだ記録がありません`
       : `${recordCount}件・さいごの記録 ${lastDate}`,
-  formatDeleteTitle: (name: string): string => `「${name}」を削除しますか？`,
+  formatDeleteTitle: (name: string): string => `「${name}」を\n削除しますか？`,
   formatDeleteMessage: (recordCount: number): string =>
-    `この調査と、${recordCount}件の記録と写真が消えます。もとにはもどせません。`,
+    `${recordCount}件の記録と写真も消えます。\nもとにはもどせません。`,
   formatSceneLabel: (groupNames: string[]): string =>
     groupNames.length === 0 ? '花畑' : `花畑。記録した虫：${groupNames.join('、')}`,
 } as const;

@@ -27,7 +27,7 @@ export function HomeScene({ groupKeys }: { groupKeys: InsectGroupKey[] }): React
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const spriteSize = height < SHORT_WINDOW_HEIGHT ? 40 : 64;
-  const insectSize = Math.min(spriteSize, Math.floor(width / (groupKeys.length + 1)));
+  const insectSize = Math.min(spriteSize, Math.floor(width / (groupKeys.length + 3)));
   const flowerCount = Math.floor(width / (spriteSize + SPACING.xxxl));
   const flowerSprites = Array.from({ length: flowerCount }, () => FLOWER_SPRITES)
     .flat()
@@ -64,7 +64,9 @@ export function HomeScene({ groupKeys }: { groupKeys: InsectGroupKey[] }): React
       >
         <View style={[styles.spriteRow, { height: spriteSize }]}>
           {groupKeys.map((groupKey, index) => (
-            <HoveringInsect key={groupKey} groupKey={groupKey} size={insectSize} index={index} />
+            <View key={groupKey} style={index % 2 === 1 && styles.raisedInsect}>
+              <HoveringInsect groupKey={groupKey} size={insectSize} index={index} />
+            </View>
           ))}
         </View>
         <View style={styles.spriteRow}>
@@ -89,5 +91,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SCREEN_MARGIN,
   },
   spriteRow: { flexDirection: 'row', alignItems: 'flex-end', justifyContent: 'space-evenly' },
+  raisedInsect: { alignSelf: 'flex-start' },
   raisedFlower: { marginBottom: SPACING.sm },
 });

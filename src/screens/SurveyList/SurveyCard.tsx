@@ -14,6 +14,7 @@ import { GROUP_SPRITES } from '../../data/sprites';
 import { SURVEY_STRINGS } from '../../data/strings/surveys';
 import type { SurveyOverview } from '../../database/surveyOverviewQueries';
 import { formatRecentDate } from '../../domain/dateTime';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { useToday } from '../../hooks/useToday';
 
 interface SurveyCardProps {
@@ -24,6 +25,7 @@ interface SurveyCardProps {
 
 export function SurveyCard({ survey, onOpen, onOpenMenu }: SurveyCardProps): ReactElement {
   const today = useToday();
+  const isNarrow = useIsNarrowLayout();
   const activity = SURVEY_STRINGS.formatActivity(
     survey.recordCount,
     survey.lastObservedAt && formatRecentDate(survey.lastObservedAt, today),
@@ -35,7 +37,7 @@ export function SurveyCard({ survey, onOpen, onOpenMenu }: SurveyCardProps): Rea
         onPress={onOpen}
         style={[cardStyles.surface, styles.card]}
       >
-        <PhotoThumbnail photoPath={survey.lastPhotoPath} size={88} />
+        <PhotoThumbnail photoPath={survey.lastPhotoPath} size={isNarrow ? 56 : 88} />
         <View style={layoutStyles.fill}>
           <AppText variant="heading" numberOfLines={2} style={styles.name}>
             {survey.name}
@@ -45,7 +47,7 @@ export function SurveyCard({ survey, onOpen, onOpenMenu }: SurveyCardProps): Rea
           </AppText>
           <View style={styles.groups}>
             {survey.groupKeys.map((groupKey) => (
-              <Sprite key={groupKey} source={GROUP_SPRITES[groupKey]} size={32} />
+              <Sprite key={groupKey} source={GROUP_SPRITES[groupKey]} size={isNarrow ? 24 : 32} />
             ))}
           </View>
         </View>

@@ -35,7 +35,7 @@ test('11: deleting a survey removes it, both records and both photos', async () 
 
   await pressButton('「Park May」のメニュー');
   await pressButton('調査を削除する');
-  await screen.findByText(/2件の記録と写真が消えます。もとにはもどせません/);
+  await screen.findByText(/2件の記録と写真も消えます。 もとにはもどせません/);
   await pressButton('削除する');
 
   expect(await screen.findByText('調査はまだありません')).toBeOnTheScreen();
