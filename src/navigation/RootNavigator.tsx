@@ -16,6 +16,7 @@ import { LicencesScreen } from '../screens/Licences/LicencesScreen';
 import { NameManagerScreen } from '../screens/NameManager/NameManagerScreen';
 import { NetworkScreen } from '../screens/Network/NetworkScreen';
 import { NetworkIndicesScreen } from '../screens/NetworkIndices/NetworkIndicesScreen';
+import { PhotoImportScreen } from '../screens/PhotoImport/PhotoImportScreen';
 import { RecordEditorScreen } from '../screens/RecordEditor/RecordEditorScreen';
 import { RecordListScreen } from '../screens/RecordList/RecordListScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
@@ -45,6 +46,7 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="RecordList" component={RecordListScreen} />
         <Stack.Screen name="NameManager" component={NameManagerScreen} />
         <Stack.Screen name="Camera" component={CameraScreen} />
+        <Stack.Screen name="PhotoImport" component={PhotoImportScreen} options={{ animation: 'fade' }} />
         <Stack.Screen name="RecordEditor" component={RecordEditorScreen} />
         <Stack.Screen name="Network" component={NetworkScreen} />
         <Stack.Screen name="Summary" component={SummaryScreen} />

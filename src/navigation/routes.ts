@@ -1,5 +1,6 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { CaptureTarget } from '../../types/capture';
 import type { ObservationFilter } from '../../types/models';
 
 export type RouteParams = {
@@ -7,7 +8,10 @@ export type RouteParams = {
   SurveyDetail: { surveyId: string };
   RecordList: { surveyId: string; title: string; filter: ObservationFilter };
   NameManager: { surveyId: string };
-  Camera: { surveyId: string };
+  Camera: CaptureTarget;
+  /** Opens the photo picker and imports its result. */
+  PhotoImport: CaptureTarget;
+  /** `observationId` names a saved record or the draft of a new one. */
   RecordEditor: { observationId: string };
   Network: { surveyId: string };
   Summary: { surveyId: string };

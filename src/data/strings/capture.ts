@@ -1,0 +1,51 @@
+export const CAMERA_STRINGS = {
+  close: 'カメラをとじる',
+  openGuide: 'とり方を見る',
+  shutter: '写真をとる',
+  openLibrary: '写真からえらぶ',
+  framingHint: '虫をわくの中に大きく入れよう',
+  zoom: 'ズーム',
+  zoomIn: '大きくする',
+  zoomOut: '小さくする',
+  title: 'カメラ',
+  permissionBubble: 'カメラを使わせてね',
+  permissionTitle: 'カメラが使えません',
+  permissionAskMessage: '虫と花の写真をとるために、カメラの使用を許可してください。写真は外に送られません。',
+  permissionSettingsMessage: '「設定」でカメラの使用を許可してください。とってある写真からも記録できます。',
+  allowCamera: 'カメラを許可する',
+  openSettings: '設定をひらく',
+  errorBubble: 'あれれ、うつらないよ',
+  errorTitle: 'カメラをひらけませんでした',
+  errorMessage: 'カメラを使っているほかのアプリをとじて、もう一度ためしてください。',
+  captureFailed: '写真をとれませんでした。もう一度ためしてください。',
+} as const;
+
+export const PHOTO_IMPORT_STRINGS = {
+  title: '写真からえらぶ',
+  picking: '写真をひらいています…',
+  processing: '虫をしらべています…',
+  failedBubble: 'ごめんね、うまくいかなかったよ',
+  failedTitle: '写真をとりこめませんでした',
+  unreadablePhoto: 'この写真はひらけません。ほかの写真でためしてください。',
+  pickAgain: '写真をえらびなおす',
+} as const;
+
+export const CARRY_OVER_STRINGS = {
+  hint: '前の記録と同じ',
+  clear: '引きつぎをやめる',
+  formatSummary: (values: readonly string[]): string => `引きつぎ：${values.join('・')}`,
+} as const;
+
+export const LOCATION_STRINGS = {
+  denied: '位置情報が許可されていません。「設定」で許可するか、数字を入力してください。',
+  disabled: '位置情報がオフになっています。オンにするか、数字を入力してください。',
+  unavailable: 'いまの位置がわかりませんでした。空の見える場所で、もう一度ためしてください。',
+} as const;
+
+export const DRAFT_RECOVERY_STRINGS = {
+  title: '書きかけの記録があります',
+  newRecordMessage: 'すてると、この写真と入力した内容は消えて、もとにもどせません。',
+  editMessage: 'すてると、保存していない変更は消えて、もとにもどせません。',
+  resume: 'つづける',
+  discard: 'すてる',
+} as const;

@@ -1,0 +1,69 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { COLORS } from '../../../constants/colors';
+import { SPACING } from '../../../constants/spacing';
+import { Banner } from '../../components/Banner';
+import { layoutStyles } from '../../components/layoutStyles';
+import { TextButton } from '../../components/TextButton';
+import { Touchable } from '../../components/Touchable';
+import { EDITOR_STRINGS, POSITION_STRINGS } from '../../data/strings/recordEditor';
+import { isPositionEmpty } from '../../domain/positionInput';
+import type { RecordForm } from './useRecordForm';
+
+interface EditorBannersProps {
+  form: RecordForm;
+  isLocating: boolean;
+  onEnterPosition(): void;
+  onCheckTime(): void;
+}
+
+/** Reports a missing position or time above the photo, where no scrolling is needed. */
+export function EditorBanners({
+  form,
+  isLocating,
+  onEnterPosition,
+  onCheckTime,
+}: EditorBannersProps): ReactElement {
+  const { position, timeSource } = form.values;
+  // A banner that vanished when a fix arrives would move the chips under the user's finger, so it changes instead.
+  const [hadPosition] = useState(!isPositionEmpty(position));
+
+  function renderPositionBanner(): ReactElement | null {
+    if (position.source !== 'none' && !isPositionEmpty(position)) {
+      const message = POSITION_STRINGS.formatRecorded(position.accuracyM);
+      return hadPosition ? null : <Banner tone="info" icon="location" message={message} />;
+    }
+    if (isLocating) {
+      return <Banner tone="info" icon="locate" message={POSITION_STRINGS.locating} />;
+    }
+    return (
+      <Touchable label={POSITION_STRINGS.notRecorded} onPress={onEnterPosition}>
+        <Banner tone="warning" icon="location-outline" message={POSITION_STRINGS.notRecorded} />
+      </Touchable>
+    );
+  }
+
+  const positionBanner = renderPositionBanner();
+  return (
+    <View style={layoutStyles.column}>
+      {positionBanner && <View style={styles.banner}>{positionBanner}</View>}
+      {timeSource === 'manual-needed' && (
+        <View style={styles.banner}>
+          <Banner
+            tone="warning"
+            icon="time-outline"
+            message={EDITOR_STRINGS.timeNeeded}
+            action={
+              <TextButton label={EDITOR_STRINGS.checkTime} color={COLORS.warningText} onPress={onCheckTime} />
+            }
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { marginBottom: SPACING.sm },
+});

@@ -1,0 +1,97 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+
+import { MAX_CONTENT_WIDTH, RADII, SCREEN_MARGIN } from '../../../constants/spacing';
+import { layoutStyles } from '../../components/layoutStyles';
+import { applyPickerDate, toPickerDate } from '../../domain/pickerDate';
+import { useAppServices } from '../../hooks/useAppRuntime';
+import { EditorBanners } from './EditorBanners';
+import { EditorFields } from './EditorFields';
+import { EditorPhoto } from './EditorPhoto';
+import { PhotoViewer } from './PhotoViewer';
+import type { FieldScroll } from './useFieldScroll';
+import type { RecordForm } from './useRecordForm';
+
+/** The photo's share of the window height, which leaves the chips visible on a small phone. */
+const PHOTO_HEIGHT_FRACTION = 0.26;
+
+/** The space between the caret and the keyboard: the footer and one row of completions. */
+const KEYBOARD_CLEARANCE = 150;
+
+interface EditorBodyProps {
+  form: RecordForm;
+  fieldScroll: FieldScroll;
+  isLocating: boolean;
+}
+
+/** The photo and the fields: in one scrolling column, or side by side in a landscape window. */
+export function EditorBody({ form, fieldScroll, isLocating }: EditorBodyProps): ReactElement {
+  const { DateTimePicker } = useAppServices();
+  const { width, height } = useWindowDimensions();
+  const { scrollViewRef, trackFields, scrollToField } = fieldScroll;
+  const [isPhotoMissing, setIsPhotoMissing] = useState(false);
+  const [isViewingPhoto, setIsViewingPhoto] = useState(false);
+  const [isPickingTime, setIsPickingTime] = useState(false);
+  const isLandscape = width > height;
+
+  function confirmTime(pickerDate: Date): void {
+    form.update({ observedAt: applyPickerDate(form.values.observedAt, pickerDate), timeSource: 'manual' });
+    setIsPickingTime(false);
+  }
+
+  const stackedStyle = [
+    { height: height * PHOTO_HEIGHT_FRACTION },
+    width > MAX_CONTENT_WIDTH && styles.insetPhoto,
+  ];
+  const photo = (
+    <EditorPhoto
+      form={form}
+      isMissing={isPhotoMissing}
+      style={isLandscape ? styles.sidePhoto : stackedStyle}
+      onMissing={() => setIsPhotoMissing(true)}
+      onOpen={() => setIsViewingPhoto(true)}
+    />
+  );
+
+  return (
+    <View style={styles.body}>
+      {isLandscape && photo}
+      <KeyboardAwareScrollView
+        ref={scrollViewRef}
+        bottomOffset={KEYBOARD_CLEARANCE}
+        keyboardShouldPersistTaps="handled"
+        style={layoutStyles.fill}
+      >
+        <EditorBanners
+          form={form}
+          isLocating={isLocating}
+          onEnterPosition={() => scrollToField('latitudeText')}
+          onCheckTime={() => setIsPickingTime(true)}
+        />
+        {!isLandscape && photo}
+        <EditorFields
+          form={form}
+          trackFields={trackFields}
+          onFrameInsect={isPhotoMissing ? undefined : () => setIsViewingPhoto(true)}
+          onEditTime={() => setIsPickingTime(true)}
+        />
+      </KeyboardAwareScrollView>
+      {isViewingPhoto && <PhotoViewer form={form} onClose={() => setIsViewingPhoto(false)} />}
+      {isPickingTime && (
+        <DateTimePicker
+          mode="datetime"
+          initialValue={toPickerDate(form.values.observedAt)}
+          onConfirm={confirmTime}
+          onCancel={() => setIsPickingTime(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { flex: 1, flexDirection: 'row' },
+  insetPhoto: { width: MAX_CONTENT_WIDTH - 2 * SCREEN_MARGIN, alignSelf: 'center', borderRadius: RADII.card },
+  sidePhoto: { flex: 1, marginLeft: SCREEN_MARGIN, marginBottom: SCREEN_MARGIN, borderRadius: RADII.card },
+});
