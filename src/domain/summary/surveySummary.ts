@@ -38,8 +38,3 @@ export interface SurveySummary {
   /** Records whose time is a guess that the user has not confirmed. */
   unconfirmedTimeCount: number;
 }
-
-/** Returns the number of records of `summary` that none of `counts` covers. */
-export function countUnnamedRecords(summary: SurveySummary, counts: readonly NameCount[]): number {
-  return counts.reduce((remaining, count) => remaining - count.recordCount, summary.totals.recordCount);
-}

@@ -1,0 +1,94 @@
+import { useNavigation } from '@react-navigation/native';
+import { Fragment, useCallback, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../../constants/spacing';
+import type { InsectField } from '../../types/models';
+import type { Network } from '../../types/network';
+import type { SqlConnection } from '../../types/services';
+import { FIELD_LABELS } from '../data/strings/common';
+import { NETWORK_STRINGS } from '../data/strings/network';
+import { SUMMARY_STRINGS } from '../data/strings/summary';
+import { loadNetwork } from '../database/networkQueries';
+import { useQuery } from '../hooks/useQuery';
+import { Button } from './Button';
+import { EmptyState } from './EmptyState';
+import { layoutStyles } from './layoutStyles';
+import { QueryView } from './QueryView';
+import { SegmentedControl } from './SegmentedControl';
+
+const FIELD_OPTIONS = [
+  { value: 'insectName', label: FIELD_LABELS.insectName },
+  { value: 'insectGroup', label: FIELD_LABELS.insectGroup },
+] as const;
+
+interface InsectFieldTabsProps<Result> {
+  surveyId: string;
+  /** Runs while the loading state is shown, so that it delays no render. It must keep its identity. */
+  analyse(network: Network): Result;
+  /** Called only for a network with edges. */
+  children(tab: { field: InsectField; network: Network; result: Result }): ReactNode;
+}
+
+/** Shows an analysis of a survey's network by insect name or by group. It opens on groups when only they have edges. */
+export function InsectFieldTabs<Result>({
+  surveyId,
+  analyse,
+  children,
+}: InsectFieldTabsProps<Result>): ReactElement {
+  const navigation = useNavigation();
+  const [chosenField, setChosenField] = useState<InsectField | null>(null);
+  const loadTabs = useCallback(
+    async (sql: SqlConnection) => {
+      const byName = await loadNetwork(sql, surveyId, 'insectName');
+      const byGroup = await loadNetwork(sql, surveyId, 'insectGroup');
+      return {
+        insectName: { network: byName, result: analyse(byName) },
+        insectGroup: { network: byGroup, result: analyse(byGroup) },
+      };
+    },
+    [surveyId, analyse],
+  );
+
+  function renderEmptyState(field: InsectField): ReactElement {
+    const filter = { incompleteField: field };
+    return (
+      <EmptyState
+        title={NETWORK_STRINGS.emptyTitle}
+        message={SUMMARY_STRINGS.formatNoEdges(FIELD_LABELS[field])}
+        bubbleText={NETWORK_STRINGS.emptyBubble}
+      >
+        <Button
+          label={NETWORK_STRINGS.completeNames}
+          onPress={() =>
+            navigation.navigate('RecordList', { surveyId, title: NETWORK_STRINGS.excludedTitle, filter })
+          }
+        />
+      </EmptyState>
+    );
+  }
+
+  return (
+    <QueryView query={useQuery(loadTabs, surveyId)}>
+      {(tabs) => {
+        const hasEdges = (field: InsectField): boolean => tabs[field].network.edges.length > 0;
+        const field =
+          chosenField ?? (!hasEdges('insectName') && hasEdges('insectGroup') ? 'insectGroup' : 'insectName');
+        return (
+          <>
+            <View style={[layoutStyles.column, styles.control]}>
+              <SegmentedControl options={FIELD_OPTIONS} value={field} onChange={setChosenField} />
+            </View>
+            <Fragment key={field}>
+              {hasEdges(field) ? children({ field, ...tabs[field] }) : renderEmptyState(field)}
+            </Fragment>
+          </>
+        );
+      }}
+    </QueryView>
+  );
+}
+
+const styles = StyleSheet.create({
+  control: { paddingBottom: SPACING.sm },
+});

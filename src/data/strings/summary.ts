@@ -1,0 +1,36 @@
+export const SUMMARY_STRINGS = {
+  title: 'まとめ',
+  emptyTitle: 'まだ記録がありません',
+  emptyMessage: '花にきた虫を記録すると、グラフやレポートができます。',
+  emptyBubble: 'どんな虫がくるかな？',
+  groupsTitle: 'どのなかまが多い？',
+  flowersTitle: 'どの花によくきた？',
+  hoursTitle: '何時の記録が多い？',
+  daysTitle: 'どの日の記録が多い？',
+  noGroups: '記録に虫のなかまを入れると、ここにグラフが出ます。',
+  noFlowers: '記録に花の名前を入れると、ここにグラフが出ます。',
+  showFewer: '少なくする',
+  scrollHint: 'よこに動かすと、つづきが見られます。',
+  createReport: 'レポートをつくる',
+  creatingReport: 'レポートをつくっています',
+  formatShowMore: (hiddenCount: number): string => `もっと見る（あと${hiddenCount}種類）`,
+  formatWithoutGroup: (count: number): string => `なかまが入っていない記録が${count}件あります。`,
+  formatWithoutFlower: (count: number): string => `花の名前が入っていない記録が${count}件あります。`,
+  formatUnconfirmedTimes: (count: number): string => `日時をたしかめていない記録${count}件も数えています。`,
+  formatNoEdges: (fieldLabel: string): string =>
+    `花の名前と${fieldLabel}が両方ある記録をふやすと、ここに結果が出ます。`,
+  formatHour: (hour: number): string => `${hour}時台`,
+  formatYear: (year: string): string => `${year}年`,
+  formatMonth: (month: number): string => `${month}月`,
+  formatPeak: (description: string, count: number): string => `いちばん多いのは${description}（${count}回）`,
+} as const;
+
+export const TABLE_STRINGS = {
+  title: '花と虫の表',
+  description: 'どの花に、どの虫が何回きたか',
+  hint: '数字はきた回数です。おすと記録が見られます。',
+  corner: '虫 ＼ 花',
+  total: '合計',
+  formatTotal: (count: number): string => `計${count}`,
+  formatHeaderLabel: (name: string, count: number): string => `${name}、合計${count}回`,
+} as const;
