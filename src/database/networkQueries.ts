@@ -1,9 +1,10 @@
-import type { InsectField, ObservationFilter } from '../../types/models';
+import type { InsectField, Observation, ObservationFilter } from '../../types/models';
 import type { Network } from '../../types/network';
 import type { SqlConnection } from '../../types/services';
 import { findGroupKey } from '../domain/names';
 import { buildNetwork } from '../domain/network/buildNetwork';
 import { buildFilterClause } from './filterClause';
+import { getFirstRow } from './getFirstRow';
 import { getPreferredSpellings } from './nameQueries';
 import { KEY_COLUMNS } from './observationColumns';
 
@@ -35,4 +36,35 @@ export async function loadNetwork(
     plants: await getPreferredSpellings(sql, surveyId, 'flowerName'),
     insects: await getPreferredSpellings(sql, surveyId, insectField),
   });
+}
+
+async function hasEdges(sql: SqlConnection, surveyId: string, insectField: InsectField): Promise<boolean> {
+  const row = await getFirstRow(
+    sql,
+    `SELECT 1 FROM observations WHERE survey_id = ? AND ${KEY_COLUMNS[insectField]} > '' AND flower_name_key > '' LIMIT 1`,
+    [surveyId],
+  );
+  return row !== null;
+}
+
+/** Returns `insectName`, unless only the network of groups has edges. */
+export async function findDefaultInsectField(sql: SqlConnection, surveyId: string): Promise<InsectField> {
+  const hasOnlyGroupEdges =
+    !(await hasEdges(sql, surveyId, 'insectName')) && (await hasEdges(sql, surveyId, 'insectGroup'));
+  return hasOnlyGroupEdges ? 'insectGroup' : 'insectName';
+}
+
+/** Returns the newest record that matches `filter`, or null when none does. */
+export function findLatestRecord(
+  sql: SqlConnection,
+  surveyId: string,
+  filter: ObservationFilter = {},
+): Promise<Pick<Observation, 'photoPath' | 'observedAt'> | null> {
+  const { condition, parameters } = buildFilterClause(surveyId, filter);
+  return getFirstRow(
+    sql,
+    `SELECT photo_path AS photoPath, observed_at AS observedAt FROM observations
+     WHERE ${condition} ORDER BY observed_at_epoch_ms DESC LIMIT 1`,
+    parameters,
+  );
 }

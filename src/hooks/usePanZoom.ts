@@ -34,6 +34,7 @@ export interface PanZoom {
   contentStyle: [ViewStyle, ReturnType<typeof useAnimatedStyle<ViewStyle>>];
   /** For worklets. */
   transform: DerivedValue<Transform>;
+  initialTransform: Transform;
   getTransform(): Transform;
   /** Maps a viewport point, such as a tap's, to content coordinates. */
   getContentPoint(viewportPoint: Point): Point;
@@ -124,6 +125,7 @@ export function usePanZoom({ initialScale: requestedScale, ...limits }: PanZoomO
       animatedStyle,
     ],
     transform,
+    initialTransform,
     getTransform,
     getContentPoint: (viewportPoint) => toContentPoint(viewportPoint, getTransform()),
     zoomTo: (nextScale, focalPoint = { x: viewportSize.width / 2, y: viewportSize.height / 2 }) =>

@@ -1,4 +1,4 @@
-import { COMMON_STRINGS } from './common';
+import { COMMON_STRINGS, FIELD_LABELS } from './common';
 
 function formatRange(min: number, max: number): string {
   return min === max ? `${min}` : `${min}〜${max}`;
@@ -28,6 +28,9 @@ export const NETWORK_STRINGS = {
   filteredEmptyMessage: '日付や天気などの条件をかえてみてください。',
   excludedTitle: '名前がそろっていない記録',
   openRecords: '記録を見る',
+  pairTotals: 'この花と虫の、ぜんぶの記録',
+  byPlant: '花ごと',
+  byInsect: '虫ごと',
   clearSelection: 'えらぶのをやめる',
   formatVisitCount: (count: number): string => `${count}回`,
   formatPlantHeading: (count: number): string => `花 ${count}`,
@@ -45,7 +48,6 @@ export const NETWORK_STRINGS = {
     `${COMMON_STRINGS.formatCount(recordCount)}・${partnerCount}種類の花にきました`,
   formatPair: (plantName: string, insectName: string): string => `${plantName}と${insectName}`,
   formatPairSummary: (weight: number): string => `${weight}回きました`,
-  formatImageTitle: (surveyName: string): string => `${surveyName}の花と虫のつながり`,
   formatImageName: (surveyName: string): string => `${surveyName}_つながり`,
 } as const;
 
@@ -58,7 +60,6 @@ export const NETWORK_FILTER_STRINGS = {
   endDate: 'いつまで',
   noStartDate: 'はじめから',
   noEndDate: 'さいごまで',
-  clearDates: '日付をはずす',
   multipleChoiceHint: 'いくつでもえらべます',
   clear: 'しぼりこみをやめる',
   reset: '全部はずす',
@@ -66,3 +67,8 @@ export const NETWORK_FILTER_STRINGS = {
   formatDateRange: (start: string, end: string): string => (start === end ? start : `${start}〜${end}`),
   formatCondition: (fieldLabel: string, values: string[]): string => `${fieldLabel}：${values.join('・')}`,
 } as const;
+
+export const INSECT_FIELD_OPTIONS = [
+  { value: 'insectName', label: FIELD_LABELS.insectName },
+  { value: 'insectGroup', label: FIELD_LABELS.insectGroup },
+] as const;

@@ -7,18 +7,18 @@ export const LABEL_LINE_HEIGHT = 15;
 const CLUSTER_PATTERN = /.(?:[\p{M}ーァィゥェォッャュョぁぃぅぇぉっゃゅょ)、。]|\u200D.){0,2}/gsu;
 const WORD_PATTERN = /[^ ._・-]+[ ._・-]*|[ ._・-]+/g;
 
-/** Upper bounds in ems for the body font, which is wider than the system fonts that can replace it. */
+/** Widths in ems, rounded up, of the body font, which is wider than the system fonts that can replace it. */
 function getCharacterWidth(character: string): number {
   if (character.length > 1) {
     return 1.3;
   }
-  if (character > '~' || 'MWmw@%&'.includes(character)) {
+  if (character > '~' || 'MWmw@%&#'.includes(character)) {
     return 1;
   }
   if (" .,:;'!()fijlrtI".includes(character)) {
-    return 0.48;
+    return 0.5;
   }
-  return character >= 'a' ? 0.68 : 0.82;
+  return character >= 'a' ? 0.7 : 0.86;
 }
 
 /** SVG cannot measure text before drawing it, so the layout uses this estimate. */

@@ -1,5 +1,6 @@
 import { COLORS } from '../../../constants/colors';
 import { INSECT_GROUP_KEYS } from '../../../types/models';
+import type { NetworkNode } from '../../../types/network';
 import { LABELS_BY_KEY } from '../../data/classifierLabels';
 import { NETWORK_STRINGS } from '../../data/strings/network';
 import { estimateTextWidth } from './labelText';
@@ -47,7 +48,7 @@ function listScaleItems({ plants, insects, edges }: NetworkLayout): LegendItem[]
 }
 
 /** Returns the name and colour of each insect group that occurs in `insects`. */
-export function listGroupColors(insects: NetworkLayout['insects']): { name: string; color: string }[] {
+export function listGroupColors(insects: readonly NetworkNode[]): { name: string; color: string }[] {
   return [...INSECT_GROUP_KEYS, null]
     .filter((key) => insects.some((insect) => insect.groupKey === key))
     .map((key) => ({

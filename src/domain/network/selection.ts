@@ -1,29 +1,81 @@
-import type { LayoutEdge, LayoutNode } from './layoutTypes';
+import type { InsectField, ObservationFilter } from '../../../types/models';
+import type { Network, NetworkNode } from '../../../types/network';
+import type { LayoutEdge, LayoutNode, NetworkLayout, Side } from './layoutTypes';
 
 /** Name keys, which stay valid when the records change. One key selects a node, and both select an edge. */
-export interface Selection {
-  plantKey?: string;
-  insectKey?: string;
+export type Selection = Partial<Record<Side, string>>;
+
+export interface Partner {
+  node: NetworkNode;
+  weight: number;
 }
 
-export function selectNode({ side, key }: Pick<LayoutNode, 'side' | 'key'>): Selection {
-  return side === 'plant' ? { plantKey: key } : { insectKey: key };
+export interface NodeDetails {
+  side: Side;
+  node: NetworkNode;
+  /** By descending weight. */
+  partners: Partner[];
 }
 
-export function selectEdge({ plant, insect }: LayoutEdge): Selection {
-  return { plantKey: plant.key, insectKey: insect.key };
+export interface EdgeDetails {
+  plant: NetworkNode;
+  insect: NetworkNode;
+  weight: number;
 }
 
-/** Returns the selected edge, or the edges of the selected node, by descending weight. */
-export function getSelectedEdges(
-  edges: readonly LayoutEdge[],
-  { plantKey, insectKey }: Selection,
-): LayoutEdge[] {
-  return edges
-    .filter(
-      ({ plant, insect }) =>
-        (plantKey === undefined || plant.key === plantKey) &&
-        (insectKey === undefined || insect.key === insectKey),
-    )
-    .sort((a, b) => b.weight - a.weight);
+export function getOppositeSide(side: Side): Side {
+  return side === 'plant' ? 'insect' : 'plant';
+}
+
+export function isEdgeSelected(edge: LayoutEdge, selection: Selection): boolean {
+  const { plant = edge.plant.key, insect = edge.insect.key } = selection;
+  return edge.plant.key === plant && edge.insect.key === insect;
+}
+
+/** Returns the nodes of `side`, in the order of `network`, with their partners. */
+export function listNodeDetails({ plants, insects, edges }: Network, side: Side): NodeDetails[] {
+  const isPlant = side === 'plant';
+  const details = (isPlant ? plants : insects).map((node): NodeDetails => ({ side, node, partners: [] }));
+  for (const { plantIndex, insectIndex, weight } of [...edges].sort((a, b) => b.weight - a.weight)) {
+    const node = isPlant ? insects[insectIndex] : plants[plantIndex];
+    if (node) {
+      details[isPlant ? plantIndex : insectIndex]?.partners.push({ node, weight });
+    }
+  }
+  return details;
+}
+
+/** Returns null when `network` lacks the selected node or edge. */
+export function findSelectionDetails(
+  network: Network,
+  selection: Selection,
+): NodeDetails | EdgeDetails | null {
+  const side = selection.plant === undefined ? 'insect' : 'plant';
+  const details = listNodeDetails(network, side).find(({ node }) => node.key === selection[side]) ?? null;
+  if (details === null || selection[getOppositeSide(side)] === undefined) {
+    return details;
+  }
+  const partner = details.partners.find(({ node }) => node.key === selection.insect);
+  return partner ? { plant: details.node, insect: partner.node, weight: partner.weight } : null;
+}
+
+/** Narrows `filter` to the records with the selected names. */
+export function toRecordFilter(
+  { plant, insect }: Selection,
+  insectField: InsectField,
+  filter: ObservationFilter,
+): ObservationFilter {
+  return {
+    ...filter,
+    nameKeys: { ...(plant && { flowerName: plant }), ...(insect && { [insectField]: insect }) },
+  };
+}
+
+/** Returns null when an edge is selected. */
+export function findSelectedNode(
+  { plants, insects }: NetworkLayout,
+  selection: Selection,
+): LayoutNode | null {
+  const nodes = [...plants, ...insects].filter((node) => selection[node.side] === node.key);
+  return nodes.length === 1 ? (nodes[0] ?? null) : null;
 }

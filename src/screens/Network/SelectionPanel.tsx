@@ -1,0 +1,110 @@
+import { useMemo, type ReactElement } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { COLORS } from '../../../constants/colors';
+import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, RADII, SCREEN_MARGIN, SPACING } from '../../../constants/spacing';
+import { AppText } from '../../components/AppText';
+import { Chip } from '../../components/Chip';
+import { CountBarRow } from '../../components/CountBarList';
+import { Icon } from '../../components/Icon';
+import { layoutStyles } from '../../components/layoutStyles';
+import { PhotoThumbnail } from '../../components/PhotoThumbnail';
+import { Touchable } from '../../components/Touchable';
+import { NETWORK_STRINGS } from '../../data/strings/network';
+import { toRecordFilter, type Selection } from '../../domain/network/selection';
+import { useAndroidBackButton } from '../../hooks/useAndroidBackButton';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import type { NetworkView } from '../../operations/loadNetworkView';
+import type { SelectionDescription } from './describeSelection';
+import { useLatestRecord } from './useLatestRecord';
+
+interface SelectionPanelProps {
+  surveyId: string;
+  view: NetworkView;
+  description: SelectionDescription;
+  onSelect(selection: Selection | null): void;
+  onOpenRecords(): void;
+}
+
+/** A sheet without a backdrop, so that the diagram above it stays usable. */
+export function SelectionPanel({
+  surveyId,
+  view,
+  description,
+  onSelect,
+  onOpenRecords,
+}: SelectionPanelProps): ReactElement {
+  const { selection, title, summary, rowsLabel, rows } = description;
+  const insets = useSafeAreaInsets();
+  const filter = useMemo(() => toRecordFilter(selection, view.insectField, view.filter), [selection, view]);
+  const latestRecord = useLatestRecord(surveyId, filter);
+  const maxCount = Math.max(...rows.map((row) => row.item.count));
+  const close = (): void => onSelect(null);
+  useAndroidBackButton(close);
+  useAnnouncement(`${title}、${summary}`);
+
+  return (
+    <View style={[styles.panel, { marginBottom: -insets.bottom }]} onAccessibilityEscape={close}>
+      <FlatList
+        key={JSON.stringify(selection)}
+        data={rows}
+        bounces={false}
+        contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.sm }]}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <View style={layoutStyles.row}>
+              <PhotoThumbnail photoPath={latestRecord?.photoPath ?? null} size={48} />
+              <View style={layoutStyles.fill}>
+                <AppText variant="heading" role="heading">
+                  {title}
+                </AppText>
+                <AppText variant="caption" color={COLORS.textSecondary}>
+                  {summary}
+                </AppText>
+              </View>
+              <Chip label={NETWORK_STRINGS.openRecords} onPress={onOpenRecords} />
+            </View>
+            {rowsLabel && (
+              <AppText variant="caption" color={COLORS.textSecondary}>
+                {rowsLabel}
+              </AppText>
+            )}
+          </View>
+        }
+        renderItem={({ item: { item, target } }) => (
+          <CountBarRow item={item} maxCount={maxCount} onPress={() => onSelect(target)} />
+        )}
+      />
+      <Touchable label={NETWORK_STRINGS.clearSelection} onPress={close} style={styles.closeButton}>
+        <Icon name="chevron-down" color={COLORS.textSecondary} />
+      </Touchable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    maxHeight: '46%',
+    alignSelf: 'center',
+    marginTop: SPACING.sm,
+    paddingTop: SPACING.xxl,
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+    backgroundColor: COLORS.surface,
+    boxShadow: `0 -2px 12px ${COLORS.shadow}`,
+  },
+  content: { paddingHorizontal: SCREEN_MARGIN },
+  header: { gap: SPACING.sm, paddingBottom: SPACING.xs },
+  closeButton: {
+    position: 'absolute',
+    alignSelf: 'center',
+    width: 2 * MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    top: 0,
+    alignItems: 'center',
+    paddingTop: SPACING.xxs,
+  },
+});

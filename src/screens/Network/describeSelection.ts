@@ -1,0 +1,72 @@
+import { COLORS } from '../../../constants/colors';
+import type { Network, NetworkNode } from '../../../types/network';
+import type { CountBarItem } from '../../components/CountBarList';
+import { LABELS_BY_KEY } from '../../data/classifierLabels';
+import { GROUP_SPRITES, SPRITES } from '../../data/sprites';
+import { NETWORK_STRINGS } from '../../data/strings/network';
+import type { Side } from '../../domain/network/layoutTypes';
+import { getInsectColor } from '../../domain/network/scales';
+import {
+  findSelectionDetails,
+  getOppositeSide,
+  type EdgeDetails,
+  type NodeDetails,
+  type Selection,
+} from '../../domain/network/selection';
+
+export interface SelectionRow {
+  item: CountBarItem;
+  /** What pressing the row selects. */
+  target: Selection;
+}
+
+export interface SelectionDescription {
+  selection: Selection;
+  title: string;
+  summary: string;
+  /** The label of `rows`, where they are not the partners. */
+  rowsLabel?: string;
+  rows: SelectionRow[];
+}
+
+function toCountBarItem(side: Side, { key, name, groupKey }: NetworkNode, count: number): CountBarItem {
+  return side === 'plant'
+    ? { key, name, count, sprite: SPRITES.iconFlower, color: COLORS.plant }
+    : { key, name, count, sprite: groupKey && GROUP_SPRITES[groupKey], color: getInsectColor(groupKey) };
+}
+
+export function describeNode({ side, node, partners }: NodeDetails): SelectionDescription {
+  const partnerSide = getOppositeSide(side);
+  const groupName = node.groupKey && LABELS_BY_KEY[node.groupKey].displayName;
+  const formatSummary =
+    side === 'plant' ? NETWORK_STRINGS.formatPlantSummary : NETWORK_STRINGS.formatInsectSummary;
+  const summary = formatSummary(node.recordCount, partners.length);
+  return {
+    selection: { [side]: node.key },
+    title: node.name,
+    summary: groupName && groupName !== node.name ? `${groupName}・${summary}` : summary,
+    rows: partners.map((partner) => ({
+      item: toCountBarItem(partnerSide, partner.node, partner.weight),
+      target: { [side]: node.key, [partnerSide]: partner.node.key },
+    })),
+  };
+}
+
+function describeEdge({ plant, insect, weight }: EdgeDetails): SelectionDescription {
+  return {
+    selection: { plant: plant.key, insect: insect.key },
+    title: NETWORK_STRINGS.formatPair(plant.name, insect.name),
+    summary: NETWORK_STRINGS.formatPairSummary(weight),
+    rowsLabel: NETWORK_STRINGS.pairTotals,
+    rows: [
+      { item: toCountBarItem('plant', plant, plant.recordCount), target: { plant: plant.key } },
+      { item: toCountBarItem('insect', insect, insect.recordCount), target: { insect: insect.key } },
+    ],
+  };
+}
+
+/** Returns null when `network` lacks the selected node or edge, for example after a filter change. */
+export function describeSelection(network: Network, selection: Selection): SelectionDescription | null {
+  const details = findSelectionDetails(network, selection);
+  return details && ('partners' in details ? describeNode(details) : describeEdge(details));
+}

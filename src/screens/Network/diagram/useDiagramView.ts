@@ -1,0 +1,71 @@
+import { useEffect, useEffectEvent, useMemo } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import { MAX_FONT_SCALE } from '../../../../constants/fonts';
+import type { Size } from '../../../../types/services';
+import { fitToViewport } from '../../../domain/network/fitToViewport';
+import type { NetworkLayout } from '../../../domain/network/layoutTypes';
+import type { OrderedNetwork } from '../../../domain/network/ordering/orderNetwork';
+import { findSelectedNode, type Selection } from '../../../domain/network/selection';
+import { getNodeExtent } from '../../../domain/network/shapes';
+import type { TileGrid } from '../../../domain/network/tiles';
+import { clamp, getFitScale } from '../../../domain/panZoom';
+import { usePanZoom, type PanZoom } from '../../../hooks/usePanZoom';
+
+const MIN_SCALE = 0.25;
+const MAX_ZOOM = 4;
+
+export interface DiagramSizes {
+  /** The viewport while nothing is selected. The layout fills it. */
+  frameSize: Size;
+  /** Shorter than `frameSize` while the selection panel is open. */
+  viewportSize: Size;
+}
+
+export interface DiagramView {
+  layout: NetworkLayout;
+  grid: TileGrid;
+  panZoom: PanZoom;
+  minScale: number;
+  maxScale: number;
+}
+
+/** Lays out `ordered` for the screen, and pans to the selected node when it is out of view. */
+export function useDiagramView(
+  ordered: OrderedNetwork,
+  { frameSize, viewportSize }: DiagramSizes,
+  selection: Selection | null,
+): DiagramView {
+  const textScale = clamp(useWindowDimensions().fontScale, 1, MAX_FONT_SCALE);
+  const { width, height } = frameSize;
+  const { layout, scale: baseScale } = useMemo(
+    () => fitToViewport(ordered, { width, height }, textScale),
+    [ordered, width, height, textScale],
+  );
+  // Worklets copy what they capture to the UI thread, so they get a size rather than the layout.
+  const contentSize = { width: layout.width, height: layout.height };
+  const minScale = clamp(getFitScale(contentSize, viewportSize), MIN_SCALE, baseScale);
+  const maxScale = baseScale * MAX_ZOOM;
+  const panZoom = usePanZoom({ contentSize, viewportSize, minScale, maxScale, initialScale: baseScale });
+
+  const revealSelection = useEffectEvent(() => {
+    const node = selection && findSelectedNode(layout, selection);
+    if (!node) {
+      return;
+    }
+    const { x, y, scale } = panZoom.getTransform();
+    const { top, bottom } = getNodeExtent(node);
+    const isVisible = y + top * scale >= 0 && y + bottom * scale <= viewportSize.height;
+    const nodeX = x + node.x * scale;
+    if (!isVisible || nodeX < 0 || nodeX > viewportSize.width) {
+      panZoom.moveTo({
+        x: viewportSize.width / 2 - node.x * scale,
+        y: viewportSize.height / 2 - node.y * scale,
+        scale,
+      });
+    }
+  });
+  useEffect(() => revealSelection(), [selection, layout, viewportSize.height]);
+
+  return { layout, grid: { contentSize, viewportSize: frameSize, baseScale }, panZoom, minScale, maxScale };
+}
