@@ -1,0 +1,9 @@
+name: hanakuru-ml
+channels:
+  - conda-forge
+dependencies:
+  - python=3.12
+  - tensorflow-cpu=2.19.1
+  - pillow
+  - ruff
+  - mypy

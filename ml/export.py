@@ -1,0 +1,46 @@
+"""Writes the trained network as the .tflite and .json files that the app bundles."""
+
+import json
+from pathlib import Path
+
+import keras
+import numpy as np
+import tensorflow as tf
+
+from dataset import LABELS
+from network import BOX_UNIT, CELL_SIZE
+
+INPUT_SIZE = 224
+CELL_COUNT = INPUT_SIZE // CELL_SIZE
+
+
+def decode_cells(cells: tf.Tensor) -> tf.Tensor:
+    """Returns presence, centre x, centre y and size per cell; the last three in input pixels."""
+    centers = (np.arange(CELL_COUNT, dtype=np.float32) + 0.5) * CELL_SIZE
+    cell_centers = np.stack(np.meshgrid(centers, centers), axis=-1)
+    presence = tf.sigmoid(cells[..., :1])
+    center = cell_centers + cells[..., 1:3] * BOX_UNIT
+    size = tf.exp(cells[..., 3:]) * BOX_UNIT
+    return tf.concat([presence, center, size], axis=-1)
+
+
+def convert_network(network: keras.Model, temperature: float) -> bytes:
+    def predict(pixels: tf.Tensor) -> tuple[tf.Tensor, tf.Tensor]:
+        label_logits, _, cells = network(tf.cast(pixels, tf.float32) / 127.5 - 1, training=False)
+        return tf.nn.softmax(label_logits / temperature), decode_cells(cells)
+
+    signature = tf.TensorSpec((1, INPUT_SIZE, INPUT_SIZE, 3), tf.uint8)
+    function = tf.function(predict).get_concrete_function(signature)
+    converter = tf.lite.TFLiteConverter.from_concrete_functions([function])
+    converter.optimizations = [tf.lite.Optimize.DEFAULT]
+    converter.target_spec.supported_types = [tf.float16]
+    return bytes(converter.convert())
+
+
+def export_model(
+    network: keras.Model, temperature: float, model_version: str, output_directory: Path
+) -> None:
+    output_directory.mkdir(parents=True, exist_ok=True)
+    (output_directory / "insect-order.tflite").write_bytes(convert_network(network, temperature))
+    metadata = {"modelVersion": model_version, "labels": LABELS}
+    (output_directory / "insect-order.json").write_text(json.dumps(metadata, indent=2) + "\n")
