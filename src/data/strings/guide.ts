@@ -1,0 +1,18 @@
+export const GUIDE_STRINGS = {
+  title: '虫のガイド',
+  groupsLabel: '6つのなかま',
+  adviceLabel: 'かんさつのコツ',
+  featuresLabel: 'ここを見よう',
+  membersLabel: '花でよく見るなかま',
+  bee: 'ハチ',
+  hoverfly: 'ハナアブ',
+  comparisonIntro: 'どちらも黄色と黒のしまもよう。でも、ハナアブはハエのなかまだよ。',
+  comparisonTip:
+    '後ろ足に花粉だんごがあればハチ。空中でぴたっと止まる小さな虫は、ハナアブのことが多いよ。まよったらハチだと思って、さわらないでね。',
+  goodFramingLabel: 'よい写真',
+  badFramingLabel: 'おしい写真',
+  framingTip: 'まず1まいとってから、ゆっくり近づこう。自分のかげが虫にかかると、にげやすいよ。',
+  safetyIntro:
+    '花にいるハチは、そっと見ていれば、めったにさしません。夏から秋は、スズメバチとアシナガバチの巣にとくに注意しよう。',
+  formatNextTopic: (title: string): string => `つぎ：${title}`,
+} as const;
