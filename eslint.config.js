@@ -23,6 +23,7 @@ const LAYER_ZONES = LAYERS.slice(1).map((directories, index) => ({
 const NATIVE_ONLY_MODULES = [
   '@react-native-community/datetimepicker',
   'expo-camera',
+  'expo-crypto',
   'expo-file-system',
   'expo-haptics',
   'expo-image-manipulator',

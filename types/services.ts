@@ -111,7 +111,7 @@ export interface CameraHandle {
 
 export interface CameraPreviewProps {
   ref: Ref<CameraHandle>;
-  /** 0 (no magnification) to 1. */
+  /** 0 (no magnification) to 1 (about 5×). */
   zoom: number;
   style: StyleProp<ViewStyle>;
   onReady(): void;
@@ -170,7 +170,7 @@ export interface PickedFile {
 }
 
 export interface FilePicker {
-  /** Returns an empty list when the user cancels. */
+  /** Returns an empty list when the user cancels. Rejects with StorageFullError when a copy does not fit. */
   pickFiles(): Promise<PickedFile[]>;
 }
 
@@ -180,7 +180,7 @@ export interface PdfRenderer {
 }
 
 export interface SvgRasterizerProps extends Size {
-  /** A complete SVG document with a `viewBox`; it is drawn at `width` × `height` pixels. */
+  /** A complete SVG document with a `viewBox`; it is drawn at `width` × `height` pixels; iOS can add 2 to each. */
   svgXml: string;
   onComplete(pngBase64: string): void;
   onError(error: Error): void;

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { COMMON_STRINGS } from '../data/strings/common';
+import { getUserMessage } from '../domain/errors';
 import type { QueryState } from '../hooks/useQuery';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
@@ -18,7 +19,10 @@ export function QueryView<Data>({ query, children }: QueryViewProps<Data>): Reac
       return <LoadingState />;
     case 'error':
       return (
-        <EmptyState title={COMMON_STRINGS.loadFailedTitle} message={COMMON_STRINGS.loadFailedMessage}>
+        <EmptyState
+          title={COMMON_STRINGS.loadFailedTitle}
+          message={getUserMessage(query.error, COMMON_STRINGS.loadFailedMessage)}
+        >
           <Button label={COMMON_STRINGS.retry} icon="refresh" onPress={query.retry} />
         </EmptyState>
       );

@@ -1,7 +1,8 @@
 import { Mutex } from 'async-mutex';
 
 import type { SqlConnection } from '../../types/services';
-import { StorageFullError } from '../domain/errors';
+import { STARTUP_STRINGS } from '../data/strings/startup';
+import { AppError, StorageFullError } from '../domain/errors';
 
 export type DatabaseTask<Result> = (sql: SqlConnection) => Promise<Result>;
 
@@ -12,9 +13,14 @@ export interface Database {
   transact<Result>(task: DatabaseTask<Result>): Promise<Result>;
 }
 
-/** expo-sqlite gives every failure the same code, so the message is the only distinction. */
+// expo-sqlite gives every failure the same code, so the message is the only distinction.
+
 function isDiskFullError(error: unknown): boolean {
   return String(error).includes('database or disk is full');
+}
+
+function isCorruptionError(error: unknown): boolean {
+  return String(error).includes('database disk image is malformed');
 }
 
 async function runTransaction<Result>(sql: SqlConnection, task: DatabaseTask<Result>): Promise<Result> {
@@ -34,8 +40,32 @@ async function runTransaction<Result>(sql: SqlConnection, task: DatabaseTask<Res
 
 export function createDatabase(connection: SqlConnection): Database {
   const mutex = new Mutex();
+  let corruptionError: AppError | null = null;
+
+  async function detectCorruption<Result>(result: Promise<Result>): Promise<Result> {
+    try {
+      return await result;
+    } catch (error) {
+      if (isCorruptionError(error)) {
+        corruptionError = new AppError(
+          'SQLite reported a corrupt database',
+          STARTUP_STRINGS.corruptDatabase,
+          { cause: error },
+        );
+        throw corruptionError;
+      }
+      throw error;
+    }
+  }
+
   return {
-    read: (task) => mutex.runExclusive(() => task(connection)),
-    transact: (task) => mutex.runExclusive(() => runTransaction(connection, task)),
+    read: (task) => mutex.runExclusive(() => detectCorruption(task(connection))),
+    // A write can spread corruption, so none follows its detection. Reads continue, so that the user can export.
+    transact: (task) =>
+      mutex.runExclusive(() =>
+        corruptionError
+          ? Promise.reject(corruptionError)
+          : detectCorruption(runTransaction(connection, task)),
+      ),
   };
 }

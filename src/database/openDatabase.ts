@@ -24,6 +24,14 @@ async function migrateSchema(sql: SqlConnection, currentVersion: number): Promis
   await sql.execute(`PRAGMA user_version = ${MIGRATIONS.length}`);
 }
 
+/** Checks one small table, because checking every page would make the launch time grow with the record count. */
+async function assertSurveysIntact(sql: SqlConnection): Promise<void> {
+  const row = await getFirstRow<{ quick_check: string }>(sql, 'PRAGMA quick_check(surveys)');
+  if (row?.quick_check !== 'ok') {
+    throw new Error(`quick_check(surveys) is ${row?.quick_check}, expected ok`);
+  }
+}
+
 /** Migrates the schema in one transaction. Rejects, without writing, when the file is corrupt or newer. */
 export async function openDatabase(connection: SqlConnection): Promise<Database> {
   const schemaVersion = await getSchemaVersion(connection);
@@ -32,6 +40,9 @@ export async function openDatabase(connection: SqlConnection): Promise<Database>
       `user_version is ${schemaVersion}, expected at most ${MIGRATIONS.length}`,
       STARTUP_STRINGS.newerDatabase,
     );
+  }
+  if (schemaVersion > 0) {
+    await assertSurveysIntact(connection);
   }
   await connection.execute('PRAGMA foreign_keys = ON');
   const database = createDatabase(connection);

@@ -17,6 +17,9 @@ export class StorageFullError extends AppError {
   }
 }
 
-export function getUserMessage(error: unknown): string {
-  return error instanceof AppError ? error.userMessage : COMMON_STRINGS.unexpectedError;
+export function getUserMessage(
+  error: unknown,
+  defaultMessage: string = COMMON_STRINGS.unexpectedError,
+): string {
+  return error instanceof AppError ? error.userMessage : defaultMessage;
 }

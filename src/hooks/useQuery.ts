@@ -4,7 +4,9 @@ import type { DatabaseTask } from '../database/database';
 import { useAppRuntime } from './useAppRuntime';
 
 export type QueryState<Data> =
-  { status: 'loading' } | { status: 'error'; retry(): void } | { status: 'ready'; data: Data };
+  | { status: 'loading' }
+  | { status: 'error'; error: unknown; retry(): void }
+  | { status: 'ready'; data: Data };
 
 /**
  * Runs `task`, which must be memoised, and runs it again after each change event (with `surveyId`, only after that
@@ -20,7 +22,7 @@ export function useQuery<Data>(task: DatabaseTask<Data>, surveyId?: string): Que
     async function loadData(): Promise<void> {
       const nextState = await database.read(task).then(
         (data): QueryState<Data> => ({ status: 'ready', data }),
-        (): QueryState<Data> => ({ status: 'error', retry: loadData }),
+        (error): QueryState<Data> => ({ status: 'error', error, retry: loadData }),
       );
       if (isSubscribed) {
         setState(nextState);

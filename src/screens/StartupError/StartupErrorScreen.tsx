@@ -6,7 +6,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { layoutStyles } from '../../components/layoutStyles';
 import { COMMON_STRINGS } from '../../data/strings/common';
 import { STARTUP_STRINGS } from '../../data/strings/startup';
-import { AppError } from '../../domain/errors';
+import { getUserMessage } from '../../domain/errors';
 
 interface StartupErrorScreenProps {
   error: unknown;
@@ -19,7 +19,7 @@ export function StartupErrorScreen({ error, onRetry }: StartupErrorScreenProps):
       <EmptyState
         bubbleText={STARTUP_STRINGS.bubble}
         title={STARTUP_STRINGS.title}
-        message={error instanceof AppError ? error.userMessage : STARTUP_STRINGS.unreadableData}
+        message={getUserMessage(error, STARTUP_STRINGS.unreadableData)}
       >
         <Button label={COMMON_STRINGS.retry} icon="refresh" onPress={onRetry} />
       </EmptyState>
