@@ -11,7 +11,7 @@ const ROW_GAP = 5;
 
 /** The distance of a column's centres from its edge of the frame, in fractions of the frame's width. */
 const MIN_INSET = 0.21;
-const MAX_INSET = 0.34;
+const MAX_INSETS: Record<LabelPlacement, number> = { below: 0.24, beside: 0.34 };
 
 export interface ColumnOptions {
   side: Side;
@@ -29,20 +29,18 @@ export interface Row {
   height: number;
 }
 
-function getInset(nodes: readonly NetworkNode[], options: ColumnOptions): number {
-  const { frameWidth, labelPlacement, getRadius } = options;
-  if (labelPlacement === 'below') {
-    return frameWidth * MIN_INSET;
-  }
-  const maxExtent = nodes.reduce(
-    (extent, node) => Math.max(extent, getRadius(node.recordCount) + estimateTextWidth(node.name)),
-    0,
+/** Returns the inset at which every name fits on one line, within the limits. */
+function getInset(
+  nodes: readonly NetworkNode[],
+  { frameWidth, labelPlacement, getRadius }: ColumnOptions,
+): number {
+  const outerExtents = nodes.map(({ name, recordCount }) =>
+    labelPlacement === 'below'
+      ? estimateTextWidth(name) / 2
+      : getRadius(recordCount) + LABEL_GAP + estimateTextWidth(name),
   );
-  return clamp(
-    Math.ceil(SIDE_MARGIN + LABEL_GAP + maxExtent) + 1,
-    frameWidth * MIN_INSET,
-    frameWidth * MAX_INSET,
-  );
+  const inset = SIDE_MARGIN + Math.floor(Math.max(...outerExtents)) + 1;
+  return clamp(inset, frameWidth * MIN_INSET, frameWidth * MAX_INSETS[labelPlacement]);
 }
 
 export function measureRows(nodes: readonly NetworkNode[], options: ColumnOptions): Row[] {

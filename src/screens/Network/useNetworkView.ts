@@ -22,14 +22,15 @@ export function useNetworkView({ surveyId, insectField, filter }: NetworkViewReq
   useFocusEffect(
     useCallback(() => {
       let isCurrent = true;
-      const yieldWhenDue = createEventLoopYielder();
+      let yieldWhenDue: (() => Promise<void>) | undefined;
 
-      // React renders this state only if the work yields, so a small network shows no progress bar.
+      // React renders this state only if the ordering yields, so a small network shows no progress bar.
       async function report(fraction: number): Promise<void> {
         if (!isCurrent) {
           throw new CancellationError();
         }
         setState({ status: 'ordering', fraction });
+        yieldWhenDue ??= createEventLoopYielder();
         await yieldWhenDue();
       }
 
