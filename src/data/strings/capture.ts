@@ -1,8 +1,8 @@
 export const CAMERA_STRINGS = {
   close: 'カメラをとじる',
-  openGuide: 'とり方を見る',
+  openGuide: 'ガイドを見る',
   shutter: '写真をとる',
-  openLibrary: '写真からえらぶ',
+  openLibrary: 'アルバムからえらぶ',
   framingHint: '虫をわくの中に大きく入れよう',
   zoom: 'ズーム',
   zoomIn: '大きくする',
@@ -21,7 +21,7 @@ export const CAMERA_STRINGS = {
 } as const;
 
 export const PHOTO_IMPORT_STRINGS = {
-  title: '写真からえらぶ',
+  title: 'アルバムからえらぶ',
   picking: '写真をひらいています…',
   processing: '虫をしらべています…',
   failedBubble: 'ごめんね、うまくいかなかったよ',
@@ -44,8 +44,8 @@ export const LOCATION_STRINGS = {
 
 export const DRAFT_RECOVERY_STRINGS = {
   title: '書きかけの記録があります',
-  newRecordMessage: 'すてると、この写真と入力した内容は消えて、もとにもどせません。',
-  editMessage: 'すてると、保存していない変更は消えて、もとにもどせません。',
+  newRecordMessage: 'すてると、この写真と入力した内容は消えて、もとにはもどせません。',
+  editMessage: 'すてると、保存していない変更は消えて、もとにはもどせません。',
   resume: 'つづける',
   discard: 'すてる',
 } as const;

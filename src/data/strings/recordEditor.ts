@@ -28,7 +28,7 @@ export const EDITOR_STRINGS = {
   discardEditTitle: '変更をすてますか？',
   delete: 'この記録を削除',
   deleteTitle: 'この記録を削除しますか？',
-  deleteMessage: 'この記録と写真が消えます。もとにもどせません。',
+  deleteMessage: 'この記録と写真が消えます。もとにはもどせません。',
   deleted: '削除しました',
 } as const;
 
