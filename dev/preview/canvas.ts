@@ -1,7 +1,6 @@
 import type { Size } from '../../types/services';
-import { fetchBytes } from './objectUrls';
 
-const JPEG_QUALITY = 0.9;
+const DEFAULT_JPEG_QUALITY = 0.9;
 
 export async function loadImage(url: string): Promise<HTMLImageElement> {
   const image = new Image();
@@ -18,6 +17,10 @@ export function createCanvasContext({ width, height }: Size): CanvasRenderingCon
   return context;
 }
 
-export function encodeJpeg(context: CanvasRenderingContext2D): Promise<Uint8Array> {
-  return fetchBytes(context.canvas.toDataURL('image/jpeg', JPEG_QUALITY));
+export async function encodeJpeg(
+  context: CanvasRenderingContext2D,
+  quality = DEFAULT_JPEG_QUALITY,
+): Promise<Uint8Array> {
+  const response = await fetch(context.canvas.toDataURL('image/jpeg', quality));
+  return new Uint8Array(await response.arrayBuffer());
 }

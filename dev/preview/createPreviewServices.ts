@@ -1,8 +1,6 @@
 import { clock as deviceClock } from '../../services/clock';
 import { openSqlConnection } from '../../services/sqlConnection';
-import { createClassifier } from '../../src/classifier/createClassifier';
 import type { AppServices, Clock } from '../../types/services';
-import { createFakeClassifier } from '../fakes/fakeClassifier';
 import { createFakeLocation } from '../fakes/fakeLocation';
 import { createBrowserCamera } from './browserCamera';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
@@ -12,7 +10,7 @@ import { createBrowserImageProcessor } from './browserImageProcessor';
 import { createBrowserFilePicker, createBrowserPhotoPicker } from './browserPickers';
 import { BrowserSvgRasterizer } from './BrowserSvgRasterizer';
 import { addFaults } from './faults';
-import { loadLiteRtModel } from './liteRtModel';
+import { createPreviewClassifier } from './previewClassifier';
 import { getPreviewParameters } from './previewParameters';
 import { seedRequestedSurveys } from './seedSurveys';
 
@@ -24,13 +22,9 @@ function createShiftedClock(startTime: string): Clock {
   return { ...deviceClock, getCurrentTime: () => new Date(Date.now() + shiftMs) };
 }
 
-function rejectModelLoad(): Promise<never> {
-  return Promise.reject(new Error('the model parameter is failure'));
-}
-
 /** Builds the services that the URL parameters select, and seeds the requested surveys. */
 export async function createPreviewServices(): Promise<AppServices> {
-  const { platform, time, location, model } = getPreviewParameters();
+  const { os: platform, time, location } = getPreviewParameters();
   const clock = time ? createShiftedClock(time) : deviceClock;
   const fileSystem = await openBrowserFileSystem(platform);
   const imageProcessor = createBrowserImageProcessor(fileSystem);
@@ -40,14 +34,7 @@ export async function createPreviewServices(): Promise<AppServices> {
     fileSystem,
     imageProcessor,
     clock,
-    classifier:
-      model === 'fixed'
-        ? createFakeClassifier()
-        : createClassifier({
-            loadModel: model === 'failure' ? rejectModelLoad : loadLiteRtModel,
-            imageProcessor,
-            fileSystem,
-          }),
+    classifier: createPreviewClassifier(imageProcessor, fileSystem),
     photoPicker: createBrowserPhotoPicker(platform, fileSystem),
     camera: createBrowserCamera(fileSystem),
     location: createFakeLocation(clock, location === 'timeout' ? 'manual' : location),

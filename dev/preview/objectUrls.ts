@@ -6,8 +6,3 @@ export function getObjectUrl(bytes: Uint8Array): string {
   objectUrls.set(bytes, url);
   return url;
 }
-
-export async function fetchBytes(url: string): Promise<Uint8Array> {
-  const response = await fetch(url);
-  return new Uint8Array(await response.arrayBuffer());
-}

@@ -9,7 +9,8 @@ const listSchema = z
 /** docs/preview.md describes each parameter. */
 const parametersSchema = z.object({
   sample: listSchema,
-  platform: z.enum(['ios', 'android']).default('ios'),
+  // Not `platform`, which makes Expo's server answer with a native manifest.
+  os: z.enum(['ios', 'android']).default('ios'),
   insets: z.enum(['device', 'none']).default('none'),
   time: z.iso.datetime({ offset: true }).optional(),
   camera: z.enum(['granted', 'ask', 'denied-once', 'denied', 'failure']).default('granted'),
