@@ -18,7 +18,7 @@ MIN_POOLING_WEIGHT = 0.02
 
 def scale_pixels(pixels: Image.Image | list[Image.Image]) -> NDArray[np.float32]:
     """Maps RGB values from [0, 255] to the network's input range, [-1, 1]."""
-    return np.asarray(pixels, np.float32) / np.float32(127.5) - np.float32(1)
+    return (np.asarray(pixels, np.float32) / 127.5 - 1).astype(np.float32)
 
 
 def apply_norm_and_relu(features: keras.KerasTensor) -> keras.KerasTensor:
