@@ -7,20 +7,15 @@ import type { InsectField } from '../../types/models';
 import type { Network } from '../../types/network';
 import type { SqlConnection } from '../../types/services';
 import { FIELD_LABELS } from '../data/strings/common';
-import { NETWORK_STRINGS } from '../data/strings/network';
+import { INSECT_FIELD_OPTIONS, NETWORK_STRINGS } from '../data/strings/network';
 import { SUMMARY_STRINGS } from '../data/strings/summary';
-import { loadNetwork } from '../database/networkQueries';
+import { findDefaultInsectField, loadNetwork } from '../database/networkQueries';
 import { useQuery } from '../hooks/useQuery';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import { layoutStyles } from './layoutStyles';
 import { QueryView } from './QueryView';
 import { SegmentedControl } from './SegmentedControl';
-
-const FIELD_OPTIONS = [
-  { value: 'insectName', label: FIELD_LABELS.insectName },
-  { value: 'insectGroup', label: FIELD_LABELS.insectGroup },
-] as const;
 
 interface InsectFieldTabsProps<Result> {
   surveyId: string;
@@ -43,6 +38,7 @@ export function InsectFieldTabs<Result>({
       const byName = await loadNetwork(sql, surveyId, 'insectName');
       const byGroup = await loadNetwork(sql, surveyId, 'insectGroup');
       return {
+        defaultField: await findDefaultInsectField(sql, surveyId),
         insectName: { network: byName, result: analyse(byName) },
         insectGroup: { network: byGroup, result: analyse(byGroup) },
       };
@@ -60,6 +56,7 @@ export function InsectFieldTabs<Result>({
       >
         <Button
           label={NETWORK_STRINGS.completeNames}
+          icon="create-outline"
           onPress={() =>
             navigation.navigate('RecordList', { surveyId, title: NETWORK_STRINGS.excludedTitle, filter })
           }
@@ -71,16 +68,15 @@ export function InsectFieldTabs<Result>({
   return (
     <QueryView query={useQuery(loadTabs, surveyId)}>
       {(tabs) => {
-        const hasEdges = (field: InsectField): boolean => tabs[field].network.edges.length > 0;
-        const field =
-          chosenField ?? (!hasEdges('insectName') && hasEdges('insectGroup') ? 'insectGroup' : 'insectName');
+        const field = chosenField ?? tabs.defaultField;
+        const tab = { field, ...tabs[field] };
         return (
           <>
             <View style={[layoutStyles.column, styles.control]}>
-              <SegmentedControl options={FIELD_OPTIONS} value={field} onChange={setChosenField} />
+              <SegmentedControl options={INSECT_FIELD_OPTIONS} value={field} onChange={setChosenField} />
             </View>
             <Fragment key={field}>
-              {hasEdges(field) ? children({ field, ...tabs[field] }) : renderEmptyState(field)}
+              {tab.network.edges.length > 0 ? children(tab) : renderEmptyState(field)}
             </Fragment>
           </>
         );

@@ -1,3 +1,4 @@
+import type { InsectField } from '../../types/models';
 import type { Network } from '../../types/network';
 import type { ExportFile, SqlConnection } from '../../types/services';
 import { REPORT_STRINGS } from '../data/strings/report';
@@ -20,10 +21,15 @@ function countIncludedRecords(network: Network): number {
 }
 
 /** Returns the network by insect name, unless the one by group covers more than twice as many records. */
-async function loadReportNetwork(sql: SqlConnection, surveyId: string): Promise<Network> {
+async function loadReportNetwork(
+  sql: SqlConnection,
+  surveyId: string,
+): Promise<{ insectField: InsectField; network: Network }> {
   const byName = await loadNetwork(sql, surveyId, 'insectName');
   const byGroup = await loadNetwork(sql, surveyId, 'insectGroup');
-  return countIncludedRecords(byGroup) > 2 * countIncludedRecords(byName) ? byGroup : byName;
+  return countIncludedRecords(byGroup) > 2 * countIncludedRecords(byName)
+    ? { insectField: 'insectGroup', network: byGroup }
+    : { insectField: 'insectName', network: byName };
 }
 
 export async function exportReport(
@@ -32,10 +38,10 @@ export async function exportReport(
   progress: Progress,
 ): Promise<ExportFile> {
   const { fileSystem, pdfRenderer } = runtime.services;
-  const { surveyName, summary, network } = await runtime.database.read(async (sql) => ({
+  const { surveyName, summary, insectField, network } = await runtime.database.read(async (sql) => ({
     surveyName: (await getSurvey(sql, surveyId)).name,
     summary: await loadSummary(sql, surveyId),
-    network: await loadReportNetwork(sql, surveyId),
+    ...(await loadReportNetwork(sql, surveyId)),
   }));
   const orderedNetwork = await orderNetwork(network, createStepProgress(progress, 0.1, 0.3).report);
 
@@ -44,7 +50,7 @@ export async function exportReport(
       const photos = await loadReportPhotos(runtime, surveyId, createStepProgress(progress, 0.3, 0.7));
       await progress.report(0.7);
       const temporaryUri = await pdfRenderer.renderPdf(
-        renderReport({ surveyName, summary, orderedNetwork, photos }),
+        renderReport({ surveyName, summary, insectField, orderedNetwork, photos }),
       );
       await fileSystem.moveFile(temporaryUri, uri).finally(() => fileSystem.deleteFile(temporaryUri));
     }),

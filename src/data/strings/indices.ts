@@ -1,7 +1,7 @@
 export const INDEX_STRINGS = {
   title: 'くわしい数字',
   description: '研究でも使われる、つながりの数字',
-  undefinedValue: 'もっと記録がひつようです',
+  undefinedValue: 'もっと記録が必要です',
   formatBasis: (recordCount: number, plantCount: number, insectCount: number): string =>
     `記録${recordCount}件（花${plantCount}種類・虫${insectCount}種類）から計算しました。記録が少ないうちは、数字が大きくかわります。`,
   formatEstimate: (count: number): string => `約${count}`,
@@ -19,7 +19,7 @@ export const INDEX_TEXTS = {
   },
   shannonDiversity: {
     name: 'つながりのゆたかさ',
-    term: 'シャノンの多様度（H′）',
+    term: "シャノンの多様度（H'）",
     sentence: 'いろいろな組み合わせが、かたよらずに見つかるほど大きくなります。',
   },
   nodf: {
@@ -29,7 +29,7 @@ export const INDEX_TEXTS = {
   },
   h2Prime: {
     name: '全体のこだわり',
-    term: '特殊化の度合い（H2′）',
+    term: "特殊化の度合い（H2'）",
     sentence: '花と虫が、それぞれ決まった相手とだけつながっているほど、1に近くなります。',
   },
   chao1Insects: {
@@ -44,7 +44,7 @@ export const INDEX_TEXTS = {
   },
   dPrime: {
     name: '種類ごとのこだわり',
-    term: '種ごとの特殊化の度合い（d′）',
+    term: "種ごとの特殊化の度合い（d'）",
     sentence: 'その花や虫が、自分だけの相手とつながっているほど、1に近くなります。',
   },
 } as const;

@@ -28,7 +28,7 @@ export const SUMMARY_STRINGS = {
 export const TABLE_STRINGS = {
   title: '花と虫の表',
   description: 'どの花に、どの虫が何回きたか',
-  hint: '数字はきた回数です。おすと記録が見られます。',
+  hint: 'きた回数をおすと、記録が見られます。',
   corner: '虫 ＼ 花',
   total: '合計',
   formatTotal: (count: number): string => `計${count}`,

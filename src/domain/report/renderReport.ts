@@ -3,7 +3,7 @@ import { renderChartSections } from './chartSections';
 import { renderDiagramSections } from './diagramSections';
 import { renderNote, renderRuledSection } from './elements';
 import { markup } from './markup';
-import { renderPhotoSection } from './photoSection';
+import { renderPhotoSections } from './photoSections';
 import type { ReportData } from './reportData';
 import { REPORT_STYLES } from './reportStyles';
 import { renderTableSections } from './tableSections';
@@ -23,10 +23,10 @@ export function renderReport(data: ReportData): string {
       <body>
         ${renderTitleSection(data)}
         ${renderRuledSection(REPORT_STRINGS.purposeTitle, 'lepidoptera', 2)}
-        ${renderPhotoSection(photos)}
-        ${hasEdges ? renderDiagramSections(orderedNetwork) : null}
+        ${renderPhotoSections(photos)}
+        ${hasEdges ? renderDiagramSections(orderedNetwork) : renderNote(REPORT_STRINGS.noNetwork)}
         ${renderChartSections(summary)}
-        ${hasEdges ? renderTableSections(orderedNetwork.network) : renderNote(REPORT_STRINGS.noNetwork)}
+        ${hasEdges ? renderTableSections(orderedNetwork.network) : null}
         <div class="unbroken">
           ${renderRuledSection(REPORT_STRINGS.findingsTitle, 'hemiptera', 8)}
           ${renderRuledSection(REPORT_STRINGS.nextStepsTitle, 'hymenoptera', 3)}

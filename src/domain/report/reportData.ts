@@ -1,4 +1,4 @@
-import type { Observation } from '../../../types/models';
+import type { InsectField, Observation } from '../../../types/models';
 import type { OrderedNetwork } from '../network/ordering/orderNetwork';
 import type { SurveySummary } from '../summary/surveySummary';
 
@@ -14,6 +14,8 @@ export interface ReportPhoto {
 export interface ReportData {
   surveyName: string;
   summary: SurveySummary;
+  /** What the insects of `orderedNetwork` are. */
+  insectField: InsectField;
   orderedNetwork: OrderedNetwork;
   photos: ReportPhoto[];
 }

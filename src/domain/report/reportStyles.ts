@@ -43,13 +43,16 @@ h1.long { font-size: 20px; }
 .totals div + div { border-left: 1px solid ${COLORS.outline}; }
 .totals strong { display: block; font-size: 26px; line-height: 1.2; color: ${COLORS.primary}; }
 
-.photos { display: flex; flex-wrap: wrap; justify-content: center; gap: 10px 2%; }
+.photos { display: flex; flex-wrap: wrap; justify-content: center; gap: 2%; }
 figure { width: 30%; }
 figure img { display: block; width: 100%; border-radius: 10px; }
 figcaption { padding-top: 3px; font-size: 10.5px; text-align: center; color: ${COLORS.textSecondary}; }
+time { white-space: nowrap; }
 figcaption b { display: block; font-size: 12px; color: ${COLORS.textPrimary}; }
 
-.diagram svg { display: block; width: 100%; height: auto; }
+/* The margin hides the sliver of edges that shows outside the viewBox when the height is rounded. */
+.diagram { overflow: hidden; }
+.diagram svg { display: block; width: 100%; height: auto; margin: -2px 0; }
 
 .charts { display: flex; gap: 10px; }
 .charts.stacked { flex-direction: column; }
@@ -69,7 +72,7 @@ figcaption b { display: block; font-size: 12px; color: ${COLORS.textPrimary}; }
 
 table { table-layout: fixed; border-collapse: collapse; font-size: 11px; line-height: 1.25; }
 th, td { padding: 3px 2px; border: 1px solid ${COLORS.outline}; font-weight: normal; text-align: center; }
-thead th { font-size: 10px; background: ${COLORS.background}; border-bottom-color: ${COLORS.strongOutline}; }
+thead th { padding: 3px 1px; font-size: 10px; background: ${COLORS.background}; border-bottom-color: ${COLORS.strongOutline}; }
 thead small { display: block; font-size: inherit; color: ${COLORS.textSecondary}; }
 tbody th { padding-left: 6px; text-align: left; }
 th.corner { width: 160px; }

@@ -1,4 +1,4 @@
-import { COMMON_STRINGS } from '../../data/strings/common';
+import { COMMON_STRINGS, FIELD_LABELS } from '../../data/strings/common';
 import { REPORT_STRINGS } from '../../data/strings/report';
 import { formatFullDate } from '../dateTime';
 import { countCodePoints } from '../names';
@@ -24,8 +24,12 @@ function renderTotal(label: string, count: number): Markup {
 }
 
 /** Returns the title, the period, the name line and the totals. */
-export function renderTitleSection({ surveyName, summary, orderedNetwork }: ReportData): Markup {
+export function renderTitleSection({ surveyName, summary, insectField, orderedNetwork }: ReportData): Markup {
   const { recordCount, flowerCount, insectCount } = summary.totals;
+  const insectTotal =
+    insectField === 'insectName'
+      ? renderTotal(COMMON_STRINGS.insectTotal, insectCount)
+      : renderTotal(FIELD_LABELS.insectGroup, summary.groups.length);
   const titleClass = countCodePoints(surveyName) > MAX_SHORT_TITLE_LENGTH ? 'long' : 'short';
   return markup`
     <header>
@@ -42,7 +46,7 @@ export function renderTitleSection({ surveyName, summary, orderedNetwork }: Repo
     <div class="totals">
       ${renderTotal(COMMON_STRINGS.recordTotal, recordCount)}
       ${renderTotal(COMMON_STRINGS.flowerTotal, flowerCount)}
-      ${renderTotal(COMMON_STRINGS.insectTotal, insectCount)}
+      ${insectTotal}
       ${renderTotal(REPORT_STRINGS.linkTotal, orderedNetwork.network.edges.length)}
     </div>`;
 }

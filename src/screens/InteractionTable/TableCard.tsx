@@ -1,6 +1,12 @@
-import { useState, type ReactElement } from 'react';
-import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
-import Animated, { useAnimatedRef, useScrollOffset } from 'react-native-reanimated';
+import { useMemo, useState, type ReactElement } from 'react';
+import {
+  Animated,
+  FlatList,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type NativeScrollEvent,
+} from 'react-native';
 
 import type { NetworkNode } from '../../../types/network';
 import { cardStyles } from '../../components/Card';
@@ -21,30 +27,36 @@ export function TableCard({ table: { plants, rows, maxWeight }, onPressPair }: T
   const { width: windowWidth, fontScale } = useWindowDimensions();
   const [measuredWidth, setMeasuredWidth] = useState<number | null>(null);
   const [firstVisibleIndex, setFirstVisibleIndex] = useState(0);
-  const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
-  const scrollX = useScrollOffset(scrollViewRef);
+  const [scrollX] = useState(() => new Animated.Value(0));
 
-  const metrics = getTableMetrics(measuredWidth ?? windowWidth, plants.length, fontScale);
+  const metrics = getTableMetrics(measuredWidth ?? windowWidth, plants, fontScale);
   const { rowHeight, headerHeight, columnWidth, contentWidth } = metrics;
   const columns = plants
     .map((plant, index) => ({ plant, index }))
     .slice(...getMountedRange(firstVisibleIndex, metrics));
   const rowProps = { columns, metrics, scrollX };
   const maxHeight = headerHeight + rows.length * rowHeight + 2 * BORDER_WIDTH;
+  // The native driver moves the sticky cells in the same frame as the content.
+  const handleScroll = useMemo(
+    () =>
+      Animated.event<NativeScrollEvent>([{ nativeEvent: { contentOffset: { x: scrollX } } }], {
+        useNativeDriver: true,
+        listener: ({ nativeEvent }) =>
+          setFirstVisibleIndex(Math.floor(nativeEvent.contentOffset.x / columnWidth)),
+      }),
+    [scrollX, columnWidth],
+  );
 
   return (
     <View style={[cardStyles.surface, styles.card, { maxHeight }]}>
       <Animated.ScrollView
-        ref={scrollViewRef}
         testID="interaction-table"
         horizontal
         bounces={false}
         overScrollMode="never"
-        scrollEventThrottle={16}
+        scrollEventThrottle={1}
         onLayout={({ nativeEvent }) => setMeasuredWidth(nativeEvent.layout.width)}
-        onScroll={({ nativeEvent }) =>
-          setFirstVisibleIndex(Math.floor(nativeEvent.contentOffset.x / columnWidth))
-        }
+        onScroll={handleScroll}
       >
         <View style={{ width: contentWidth }}>
           <HeaderRow {...rowProps} />

@@ -1,24 +1,23 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
-import type { SharedValue } from 'react-native-reanimated';
+import { StyleSheet, View, type Animated, type ViewStyle } from 'react-native';
 
 import { COLORS } from '../../../constants/colors';
 import { RADII, SPACING } from '../../../constants/spacing';
 import type { NetworkNode } from '../../../types/network';
 import { AppText } from '../../components/AppText';
-import { layoutStyles } from '../../components/layoutStyles';
 import { Touchable } from '../../components/Touchable';
 import { NETWORK_STRINGS } from '../../data/strings/network';
 import { TABLE_STRINGS } from '../../data/strings/summary';
+import { wrapName } from '../../domain/network/labelText';
 import { getCellColors, type TableRow } from '../../domain/summary/interactionTable';
 import { StickyCell } from './StickyCell';
-import type { TableMetrics } from './tableMetrics';
+import { HEADER_LINE_COUNT, type TableMetrics } from './tableMetrics';
 
 interface RowProps {
   /** The mounted columns. */
   columns: readonly { plant: NetworkNode; index: number }[];
   metrics: TableMetrics;
-  scrollX: SharedValue<number>;
+  scrollX: Animated.Value;
 }
 
 function getColumnStyle(index: number, { nameWidth, columnWidth }: TableMetrics): ViewStyle {
@@ -35,7 +34,7 @@ export function HeaderRow({ columns, metrics, scrollX }: RowProps): ReactElement
   return (
     <View style={[styles.row, styles.header, { height: metrics.headerHeight }]}>
       <StickyCell scrollX={scrollX} aria-hidden style={[styles.header, { width: metrics.nameWidth }]}>
-        <AppText variant="label" color={COLORS.primary} align="center" isCompact style={layoutStyles.fill}>
+        <AppText variant="label" color={COLORS.primary} align="center" isCompact>
           {TABLE_STRINGS.corner}
         </AppText>
       </StickyCell>
@@ -47,8 +46,8 @@ export function HeaderRow({ columns, metrics, scrollX }: RowProps): ReactElement
           style={[getColumnStyle(index, metrics), styles.headerCell]}
         >
           <View style={styles.plantName}>
-            <AppText variant="small" align="center" numberOfLines={3} isCompact>
-              {plant.name}
+            <AppText variant="small" align="center" numberOfLines={HEADER_LINE_COUNT} isCompact>
+              {wrapName(plant.name, metrics.plantNameWidth).join('\n')}
             </AppText>
           </View>
           <AppText variant="small" color={COLORS.textSecondary} align="center" numberOfLines={1} isCompact>
@@ -83,8 +82,8 @@ export function BodyRow({
         aria-label={TABLE_STRINGS.formatHeaderLabel(insect.name, insect.recordCount)}
         style={{ width: metrics.nameWidth }}
       >
-        <AppText variant="small" numberOfLines={2} isCompact style={layoutStyles.fill}>
-          {insect.name}
+        <AppText variant="small" numberOfLines={2} isCompact>
+          {wrapName(insect.name, metrics.insectNameWidth).join('\n')}
         </AppText>
         <AppText variant="small" color={COLORS.textSecondary} isCompact>
           {TABLE_STRINGS.formatTotal(insect.recordCount)}
@@ -93,7 +92,7 @@ export function BodyRow({
       {columns.map(({ plant, index }) => {
         const weight = weights.get(index);
         if (weight === undefined) {
-          return null;
+          return <View key={plant.key} style={[getColumnStyle(index, metrics), styles.cell]} />;
         }
         const { fill, text } = getCellColors(weight, maxWeight);
         return (
@@ -118,8 +117,8 @@ export function BodyRow({
 const styles = StyleSheet.create({
   row: { borderBottomWidth: 1, borderBottomColor: COLORS.outline },
   header: { backgroundColor: COLORS.primarySurface },
-  headerCell: { paddingHorizontal: SPACING.xxs, paddingVertical: SPACING.xs },
+  headerCell: { paddingVertical: SPACING.xs },
   plantName: { flex: 1, justifyContent: 'center' },
-  cell: { padding: SPACING.xs },
+  cell: { padding: SPACING.xs, borderRightWidth: 1, borderRightColor: COLORS.primarySurface },
   count: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: RADII.bar * 2 },
 });

@@ -1,11 +1,15 @@
 import { MAX_COMPACT_FONT_SCALE } from '../../../constants/fonts';
+import { SPACING } from '../../../constants/spacing';
+import type { NetworkNode } from '../../../types/network';
+import { estimateTextWidth } from '../../domain/network/labelText';
 
-const ROW_HEIGHT = 48;
-const HEADER_HEIGHT = 84;
-const MIN_COLUMN_WIDTH = 64;
-const MAX_COLUMN_WIDTH = 180;
-const NAME_WIDTH_FRACTION = 0.38;
-const MAX_NAME_WIDTH = 220;
+export const HEADER_LINE_COUNT = 3;
+
+const HEIGHTS = { row: 52, header: 76 };
+/** A column is `min` to `longName` wide, by its longest name, and grows up to `max` to fill the viewport. */
+const COLUMN_WIDTHS = { min: 52, longName: 100, max: 220 };
+const NAME_WIDTH = { viewportFraction: 0.36, max: 220 };
+
 /** Columns mounted on each side of the visible ones. */
 const OVERSCAN_COLUMN_COUNT = 4;
 
@@ -14,23 +18,38 @@ export interface TableMetrics {
   headerHeight: number;
   nameWidth: number;
   columnWidth: number;
+  /** The widths to which names wrap, at a font scale of 1. */
+  plantNameWidth: number;
+  insectNameWidth: number;
   contentWidth: number;
   /** Includes partly visible columns. */
   visibleColumnCount: number;
 }
 
-export function getTableMetrics(viewportWidth: number, columnCount: number, fontScale: number): TableMetrics {
+function getMinColumnWidth(plants: readonly NetworkNode[]): number {
+  const longestWidth = plants.reduce((width, plant) => Math.max(width, estimateTextWidth(plant.name)), 0);
+  const requiredWidth = longestWidth / HEADER_LINE_COUNT + SPACING.lg;
+  return Math.min(Math.max(requiredWidth, COLUMN_WIDTHS.min), COLUMN_WIDTHS.longName);
+}
+
+export function getTableMetrics(
+  viewportWidth: number,
+  plants: readonly NetworkNode[],
+  fontScale: number,
+): TableMetrics {
   const scale = Math.max(1, Math.min(fontScale, MAX_COMPACT_FONT_SCALE));
-  const nameWidth = Math.floor(Math.min(viewportWidth * NAME_WIDTH_FRACTION, MAX_NAME_WIDTH));
+  const nameWidth = Math.floor(Math.min(viewportWidth * NAME_WIDTH.viewportFraction * scale, NAME_WIDTH.max));
   const bodyWidth = viewportWidth - nameWidth;
-  const fittedWidth = Math.min(bodyWidth / columnCount, MAX_COLUMN_WIDTH);
-  const columnWidth = Math.floor(Math.max(fittedWidth, MIN_COLUMN_WIDTH * scale));
+  const fittedWidth = Math.min(bodyWidth / plants.length, COLUMN_WIDTHS.max);
+  const columnWidth = Math.floor(Math.max(fittedWidth, getMinColumnWidth(plants) * scale));
   return {
-    rowHeight: Math.ceil(ROW_HEIGHT * scale),
-    headerHeight: Math.ceil(HEADER_HEIGHT * scale),
+    rowHeight: Math.ceil(HEIGHTS.row * scale),
+    headerHeight: Math.ceil(HEIGHTS.header * scale),
     nameWidth,
     columnWidth,
-    contentWidth: Math.max(viewportWidth, nameWidth + columnWidth * columnCount),
+    plantNameWidth: (columnWidth - SPACING.xxs) / scale,
+    insectNameWidth: (nameWidth - 2 * SPACING.sm - 1) / scale,
+    contentWidth: Math.max(viewportWidth, nameWidth + columnWidth * plants.length),
     visibleColumnCount: Math.ceil(bodyWidth / columnWidth) + 1,
   };
 }
