@@ -7,7 +7,7 @@ const listSchema = z
   .transform((text) => text.split(',').filter((item) => item !== ''));
 
 /** docs/preview.md describes each parameter. */
-const parametersSchema = z.object({
+export const parametersSchema = z.object({
   sample: listSchema,
   // Not `platform`, which makes Expo's server answer with a native manifest.
   os: z.enum(['ios', 'android']).default('ios'),

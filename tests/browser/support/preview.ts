@@ -4,7 +4,7 @@ import path from 'node:path';
 import type { Locator, Page } from '@playwright/test';
 
 import { INITIAL_TIME } from '../../../dev/fakes/fakeClock';
-import type { PreviewQuery } from '../../../dev/preview/previewParameters';
+import { parametersSchema, type PreviewQuery } from '../../../dev/preview/previewParameters';
 import type { SurveySeed } from '../../../dev/sampleData/seedRecords';
 
 export const BEE_PHOTO_PATH = path.resolve(__dirname, '../../../dev/assets/honey-bee.jpg');
@@ -22,13 +22,17 @@ export async function openPreview(
   page: Page,
   { surveys = [], ...query }: PreviewOptions = {},
 ): Promise<void> {
-  await page.addInitScript((previewSurveys) => Object.assign(window, { previewSurveys }), surveys);
+  parametersSchema.strict().parse(query);
   const search = new URLSearchParams({ insets: 'device', time: INITIAL_TIME, ...query });
-  const bundleResponse = page.waitForResponse(/\.bundle\?/, { timeout: BUNDLE_TIMEOUT_MS });
-  await page.goto(`/?${search}`);
-  const bundle = await bundleResponse;
+  await page.addInitScript((previewSurveys) => Object.assign(window, { previewSurveys }), surveys);
+  const [bundle] = await Promise.all([
+    page.waitForResponse(/\.bundle\?/, { timeout: BUNDLE_TIMEOUT_MS }),
+    page.goto(`/?${search}`),
+  ]);
   if (!bundle.ok()) {
-    throw new Error(`Metro answered ${bundle.status()}: ${await bundle.text()}`);
+    // Chromium discards the body of a failed script, so the message needs a second request.
+    const details = await page.request.get(bundle.url());
+    throw new Error(`Metro answered ${bundle.status()}: ${await details.text()}`);
   }
   await page.locator('#root > *').first().waitFor({ state: 'attached', timeout: SEED_TIMEOUT_MS });
 }
