@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
-import type { ViewStyle } from 'react-native';
+import { PixelRatio, type ViewStyle } from 'react-native';
 import { Gesture, type SimultaneousGesture } from 'react-native-gesture-handler';
 import {
   useAnimatedStyle,
@@ -107,8 +107,14 @@ export function usePanZoom({ initialScale: requestedScale, ...limits }: PanZoomO
       y.set(withDecay({ velocity: velocityY, clamp: yRange }));
     });
 
+  // An offset between device pixels would blur the content.
+  const pixelRatio = PixelRatio.get();
   const animatedStyle = useAnimatedStyle<ViewStyle>(() => ({
-    transform: [{ translateX: x.get() }, { translateY: y.get() }, { scale: scale.get() }],
+    transform: [
+      { translateX: Math.round(x.get() * pixelRatio) / pixelRatio },
+      { translateY: Math.round(y.get() * pixelRatio) / pixelRatio },
+      { scale: scale.get() },
+    ],
   }));
 
   return {

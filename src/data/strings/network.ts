@@ -48,6 +48,8 @@ export const NETWORK_STRINGS = {
     `${COMMON_STRINGS.formatCount(recordCount)}・${partnerCount}種類の花にきました`,
   formatPair: (plantName: string, insectName: string): string => `${plantName}と${insectName}`,
   formatPairSummary: (weight: number): string => `${weight}回きました`,
+  formatNodeAbove: (name: string): string => `上にある${name}へ`,
+  formatNodeBelow: (name: string): string => `下にある${name}へ`,
   formatImageName: (surveyName: string): string => `${surveyName}_つながり`,
 } as const;
 

@@ -5,13 +5,16 @@ import { estimateTextWidth, LABEL_LINE_HEIGHT, wrapName } from './labelText';
 import type { LabelPlacement, LayoutNode, Side } from './layoutTypes';
 import { getInsectColor, type Scale } from './scales';
 
-const SIDE_MARGIN = 6;
-const LABEL_GAP = 4;
-const ROW_GAP = 5;
+const LABEL_GAP = 5;
+const ROW_GAP = 4;
 
-/** The distance of a column's centres from its edge of the frame, in fractions of the frame's width. */
+// Fractions of the frame's width. An inset is the distance of a column's centres from its side of the frame.
+const SIDE_MARGIN = 0.02;
 const MIN_INSET = 0.21;
-const MAX_INSETS: Record<LabelPlacement, number> = { below: 0.24, beside: 0.34 };
+const MAX_INSETS: Record<LabelPlacement, Record<Side, number>> = {
+  below: { plant: 0.24, insect: 0.24 },
+  beside: { plant: 0.32, insect: 0.39 },
+};
 
 export interface ColumnOptions {
   side: Side;
@@ -32,15 +35,15 @@ export interface Row {
 /** Returns the inset at which every name fits on one line, within the limits. */
 function getInset(
   nodes: readonly NetworkNode[],
-  { frameWidth, labelPlacement, getRadius }: ColumnOptions,
+  { side, frameWidth, labelPlacement, getRadius }: ColumnOptions,
 ): number {
   const outerExtents = nodes.map(({ name, recordCount }) =>
     labelPlacement === 'below'
       ? estimateTextWidth(name) / 2
       : getRadius(recordCount) + LABEL_GAP + estimateTextWidth(name),
   );
-  const inset = SIDE_MARGIN + Math.floor(Math.max(...outerExtents)) + 1;
-  return clamp(inset, frameWidth * MIN_INSET, frameWidth * MAX_INSETS[labelPlacement]);
+  const inset = frameWidth * SIDE_MARGIN + Math.floor(Math.max(...outerExtents)) + 1;
+  return clamp(inset, frameWidth * MIN_INSET, frameWidth * MAX_INSETS[labelPlacement][side]);
 }
 
 export function measureRows(nodes: readonly NetworkNode[], options: ColumnOptions): Row[] {
@@ -49,7 +52,7 @@ export function measureRows(nodes: readonly NetworkNode[], options: ColumnOption
   const isBelow = options.labelPlacement === 'below';
   return nodes.map((node) => {
     const radius = options.getRadius(node.recordCount);
-    const outerWidth = inset - SIDE_MARGIN;
+    const outerWidth = inset - options.frameWidth * SIDE_MARGIN;
     const lines = wrapName(node.name, isBelow ? 2 * outerWidth : outerWidth - radius - LABEL_GAP);
     const labelHeight = lines.length * LABEL_LINE_HEIGHT;
     const height = isBelow ? 2 * radius + LABEL_GAP + labelHeight : Math.max(2 * radius, labelHeight);

@@ -5,7 +5,7 @@ export const LABEL_LINE_HEIGHT = 15;
 
 /** A character with the marks, joined emoji and small kana that must not start a line. */
 const CLUSTER_PATTERN = /.(?:[\p{M}ーァィゥェォッャュョぁぃぅぇぉっゃゅょ)、。]|\u200D.){0,2}/gsu;
-const WORD_PATTERN = /[^ ._・-]+[ ._・-]*|[ ._・-]+/g;
+const WORD_PATTERN = /[^ .:)_・-]+[ .:)_・-]*|[ .:)_・-]+/g;
 
 /** Widths in ems, rounded up, of the body font, which is wider than the system fonts that can replace it. */
 function getCharacterWidth(character: string): number {

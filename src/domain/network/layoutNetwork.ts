@@ -4,7 +4,7 @@ import type { LayoutNode, NetworkLayout } from './layoutTypes';
 import type { OrderedNetwork } from './ordering/orderNetwork';
 import { createRadiusScale, createWidthScale } from './scales';
 
-/** Below this width, a label beside the largest circle has room for fewer than four characters a line. */
+/** Leaves a label beside the largest circle room for three characters a line. */
 export const MIN_LAYOUT_WIDTH = 276;
 
 const VERTICAL_MARGIN = 6;

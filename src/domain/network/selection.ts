@@ -1,6 +1,6 @@
 import type { InsectField, ObservationFilter } from '../../../types/models';
 import type { Network, NetworkNode } from '../../../types/network';
-import type { LayoutEdge, LayoutNode, NetworkLayout, Side } from './layoutTypes';
+import type { LayoutEdge, Side } from './layoutTypes';
 
 /** Name keys, which stay valid when the records change. One key selects a node, and both select an edge. */
 export type Selection = Partial<Record<Side, string>>;
@@ -69,13 +69,4 @@ export function toRecordFilter(
     ...filter,
     nameKeys: { ...(plant && { flowerName: plant }), ...(insect && { [insectField]: insect }) },
   };
-}
-
-/** Returns null when an edge is selected. */
-export function findSelectedNode(
-  { plants, insects }: NetworkLayout,
-  selection: Selection,
-): LayoutNode | null {
-  const nodes = [...plants, ...insects].filter((node) => selection[node.side] === node.key);
-  return nodes.length === 1 ? (nodes[0] ?? null) : null;
 }

@@ -59,7 +59,7 @@ export function buildText(
 
 /** Edges become more transparent as their number grows, so that single edges stay visible in a dense network. */
 export function getEdgeOpacity(edgeCount: number): number {
-  return Math.min(0.8, Math.max(0.3, 8 / Math.sqrt(edgeCount)));
+  return Math.min(0.8, Math.max(0.4, 9 / Math.sqrt(edgeCount)));
 }
 
 /** Returns one path per colour and width, thinnest first, because each element is a native view on a phone. */

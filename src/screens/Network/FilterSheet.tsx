@@ -42,52 +42,50 @@ export function FilterSheet({ surveyId, filter, onChange, onClose }: FilterSheet
   const { startDate, endDate, behaviours = [], weathers = [] } = filter;
 
   return (
-    <>
-      <Sheet
-        title={STRINGS.title}
-        onClose={onClose}
-        footer={
-          <ButtonRow>
-            <Button
-              label={STRINGS.reset}
-              variant="outlined"
-              isDisabled={!isFilterActive(filter)}
-              onPress={() => onChange(EMPTY_FILTER)}
-            />
-            <Button label={STRINGS.done} onPress={onClose} />
-          </ButtonRow>
-        }
-      >
-        <SectionLabel label={STRINGS.dates} />
-        <RowGroup>
-          <ListRow
-            icon="calendar-outline"
-            label={STRINGS.startDate}
-            value={startDate ? formatFullDate(startDate) : STRINGS.noStartDate}
-            onPress={() => setPickedBound('startDate')}
+    <Sheet
+      title={STRINGS.title}
+      onClose={onClose}
+      footer={
+        <ButtonRow>
+          <Button
+            label={STRINGS.reset}
+            variant="outlined"
+            isDisabled={!isFilterActive(filter)}
+            onPress={() => onChange(EMPTY_FILTER)}
           />
-          <ListRow
-            icon="calendar-outline"
-            label={STRINGS.endDate}
-            value={endDate ? formatFullDate(endDate) : STRINGS.noEndDate}
-            onPress={() => setPickedBound('endDate')}
-          />
-        </RowGroup>
-        <SectionLabel label={BEHAVIOUR_OPTIONS.label} hint={STRINGS.multipleChoiceHint} />
-        <OptionTiles
-          options={BEHAVIOUR_OPTIONS}
-          role="checkbox"
-          selectedValues={behaviours}
-          onPress={(value) => onChange({ ...filter, behaviours: toggleValue(behaviours, value) })}
+          <Button label={STRINGS.done} onPress={onClose} />
+        </ButtonRow>
+      }
+    >
+      <SectionLabel label={STRINGS.dates} />
+      <RowGroup>
+        <ListRow
+          icon="calendar-outline"
+          label={STRINGS.startDate}
+          value={startDate ? formatFullDate(startDate) : STRINGS.noStartDate}
+          onPress={() => setPickedBound('startDate')}
         />
-        <SectionLabel label={WEATHER_OPTIONS.label} hint={STRINGS.multipleChoiceHint} />
-        <OptionTiles
-          options={WEATHER_OPTIONS}
-          role="checkbox"
-          selectedValues={weathers}
-          onPress={(value) => onChange({ ...filter, weathers: toggleValue(weathers, value) })}
+        <ListRow
+          icon="calendar-outline"
+          label={STRINGS.endDate}
+          value={endDate ? formatFullDate(endDate) : STRINGS.noEndDate}
+          onPress={() => setPickedBound('endDate')}
         />
-      </Sheet>
+      </RowGroup>
+      <SectionLabel label={BEHAVIOUR_OPTIONS.label} hint={STRINGS.multipleChoiceHint} />
+      <OptionTiles
+        options={BEHAVIOUR_OPTIONS}
+        role="checkbox"
+        selectedValues={behaviours}
+        onPress={(value) => onChange({ ...filter, behaviours: toggleValue(behaviours, value) })}
+      />
+      <SectionLabel label={WEATHER_OPTIONS.label} hint={STRINGS.multipleChoiceHint} />
+      <OptionTiles
+        options={WEATHER_OPTIONS}
+        role="checkbox"
+        selectedValues={weathers}
+        onPress={(value) => onChange({ ...filter, weathers: toggleValue(weathers, value) })}
+      />
       {pickedBound && (
         <DateTimePicker
           mode="date"
@@ -99,6 +97,6 @@ export function FilterSheet({ surveyId, filter, onChange, onClose }: FilterSheet
           onCancel={() => setPickedBound(null)}
         />
       )}
-    </>
+    </Sheet>
   );
 }

@@ -3,7 +3,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { COLORS } from '../../../constants/colors';
-import { SPACING } from '../../../constants/spacing';
+import { RADII, SPACING } from '../../../constants/spacing';
 import type { Network } from '../../../types/network';
 import { cardStyles } from '../../components/Card';
 import { CountBarRow } from '../../components/CountBarList';
@@ -39,12 +39,12 @@ export function NetworkList({ network, onOpenRecords }: NetworkListProps): React
   );
   const maxWeight = network.edges.reduce((max, edge) => Math.max(max, edge.weight), 0);
 
-  function renderItem({ item, index }: { item: ListItem; index: number }): ReactElement {
+  function renderItem({ item }: { item: ListItem }): ReactElement {
     if ('target' in item) {
       return <CountBarRow item={item.item} maxCount={maxWeight} onPress={() => onOpenRecords(item.target)} />;
     }
     return (
-      <View style={index > 0 && styles.divider}>
+      <View style={styles.nodeRow}>
         <ListRow
           label={item.title}
           description={item.summary}
@@ -73,6 +73,14 @@ export function NetworkList({ network, onOpenRecords }: NetworkListProps): React
 const styles = StyleSheet.create({
   card: { flex: 1, overflow: 'hidden' },
   sideControl: { margin: SPACING.md, marginBottom: SPACING.xs },
-  content: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
-  divider: { marginTop: SPACING.sm, borderTopWidth: 1, borderTopColor: COLORS.outline },
+  content: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.md },
+  nodeRow: {
+    marginTop: SPACING.sm,
+    marginBottom: SPACING.xs,
+    paddingHorizontal: SPACING.md,
+    borderRadius: RADII.input,
+    borderWidth: 1,
+    borderColor: COLORS.outline,
+    backgroundColor: COLORS.background,
+  },
 });

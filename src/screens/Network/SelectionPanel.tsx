@@ -4,12 +4,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLORS } from '../../../constants/colors';
 import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, RADII, SCREEN_MARGIN, SPACING } from '../../../constants/spacing';
-import { AppText } from '../../components/AppText';
-import { Chip } from '../../components/Chip';
 import { CountBarRow } from '../../components/CountBarList';
 import { Icon } from '../../components/Icon';
-import { layoutStyles } from '../../components/layoutStyles';
-import { PhotoThumbnail } from '../../components/PhotoThumbnail';
 import { Touchable } from '../../components/Touchable';
 import { NETWORK_STRINGS } from '../../data/strings/network';
 import { toRecordFilter, type Selection } from '../../domain/network/selection';
@@ -17,6 +13,7 @@ import { useAndroidBackButton } from '../../hooks/useAndroidBackButton';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { NetworkView } from '../../operations/loadNetworkView';
 import type { SelectionDescription } from './describeSelection';
+import { SelectionHeader } from './SelectionHeader';
 import { useLatestRecord } from './useLatestRecord';
 
 interface SelectionPanelProps {
@@ -35,7 +32,7 @@ export function SelectionPanel({
   onSelect,
   onOpenRecords,
 }: SelectionPanelProps): ReactElement {
-  const { selection, title, summary, rowsLabel, rows } = description;
+  const { selection, title, summary, rows } = description;
   const insets = useSafeAreaInsets();
   const filter = useMemo(() => toRecordFilter(selection, view.insectField, view.filter), [selection, view]);
   const latestRecord = useLatestRecord(surveyId, filter);
@@ -52,25 +49,11 @@ export function SelectionPanel({
         bounces={false}
         contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.sm }]}
         ListHeaderComponent={
-          <View style={styles.header}>
-            <View style={layoutStyles.row}>
-              <PhotoThumbnail photoPath={latestRecord?.photoPath ?? null} size={48} />
-              <View style={layoutStyles.fill}>
-                <AppText variant="heading" role="heading">
-                  {title}
-                </AppText>
-                <AppText variant="caption" color={COLORS.textSecondary}>
-                  {summary}
-                </AppText>
-              </View>
-              <Chip label={NETWORK_STRINGS.openRecords} onPress={onOpenRecords} />
-            </View>
-            {rowsLabel && (
-              <AppText variant="caption" color={COLORS.textSecondary}>
-                {rowsLabel}
-              </AppText>
-            )}
-          </View>
+          <SelectionHeader
+            description={description}
+            photoPath={latestRecord?.photoPath ?? null}
+            onOpenRecords={onOpenRecords}
+          />
         }
         renderItem={({ item: { item, target } }) => (
           <CountBarRow item={item} maxCount={maxCount} onPress={() => onSelect(target)} />
@@ -97,7 +80,6 @@ const styles = StyleSheet.create({
     boxShadow: `0 -2px 12px ${COLORS.shadow}`,
   },
   content: { paddingHorizontal: SCREEN_MARGIN },
-  header: { gap: SPACING.sm, paddingBottom: SPACING.xs },
   closeButton: {
     position: 'absolute',
     alignSelf: 'center',

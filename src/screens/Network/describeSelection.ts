@@ -23,6 +23,10 @@ export interface SelectionRow {
 export interface SelectionDescription {
   selection: Selection;
   title: string;
+  /** `title` with a line break between two names. */
+  heading: string;
+  /** The bundled group of an insect name. */
+  groupName?: string;
   summary: string;
   /** The label of `rows`, where they are not the partners. */
   rowsLabel?: string;
@@ -37,14 +41,15 @@ function toCountBarItem(side: Side, { key, name, groupKey }: NetworkNode, count:
 
 export function describeNode({ side, node, partners }: NodeDetails): SelectionDescription {
   const partnerSide = getOppositeSide(side);
-  const groupName = node.groupKey && LABELS_BY_KEY[node.groupKey].displayName;
+  const groupName = node.groupKey ? LABELS_BY_KEY[node.groupKey].displayName : undefined;
   const formatSummary =
     side === 'plant' ? NETWORK_STRINGS.formatPlantSummary : NETWORK_STRINGS.formatInsectSummary;
-  const summary = formatSummary(node.recordCount, partners.length);
   return {
     selection: { [side]: node.key },
     title: node.name,
-    summary: groupName && groupName !== node.name ? `${groupName}・${summary}` : summary,
+    heading: node.name,
+    groupName: groupName === node.name ? undefined : groupName,
+    summary: formatSummary(node.recordCount, partners.length),
     rows: partners.map((partner) => ({
       item: toCountBarItem(partnerSide, partner.node, partner.weight),
       target: { [side]: node.key, [partnerSide]: partner.node.key },
@@ -56,6 +61,7 @@ function describeEdge({ plant, insect, weight }: EdgeDetails): SelectionDescript
   return {
     selection: { plant: plant.key, insect: insect.key },
     title: NETWORK_STRINGS.formatPair(plant.name, insect.name),
+    heading: NETWORK_STRINGS.formatPair(plant.name, `\n${insect.name}`),
     summary: NETWORK_STRINGS.formatPairSummary(weight),
     rowsLabel: NETWORK_STRINGS.pairTotals,
     rows: [

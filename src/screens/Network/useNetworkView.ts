@@ -36,12 +36,13 @@ export function useNetworkView({ surveyId, insectField, filter }: NetworkViewReq
 
       async function loadView(): Promise<void> {
         const request = { surveyId, insectField, filter };
-        const view = await loadNetworkView(runtime, request, previousRef.current, { report }).catch(
-          () => null,
+        const nextState = await loadNetworkView(runtime, request, previousRef.current, { report }).then(
+          (data): NetworkViewState => ({ status: 'ready', data }),
+          (error): NetworkViewState => ({ status: 'error', error, retry: loadView }),
         );
         if (isCurrent) {
-          previousRef.current = view?.ordered ?? null;
-          setState(view ? { status: 'ready', data: view } : { status: 'error', retry: loadView });
+          previousRef.current = nextState.status === 'ready' ? nextState.data.ordered : null;
+          setState(nextState);
         }
       }
 

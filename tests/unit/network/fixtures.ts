@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { normalizeName } from '../../../src/domain/names';
 import { buildNetwork } from '../../../src/domain/network/buildNetwork';

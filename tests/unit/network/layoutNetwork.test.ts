@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { GROUP_COLORS } from '../../../constants/colors';
 import { fitToViewport } from '../../../src/domain/network/fitToViewport';

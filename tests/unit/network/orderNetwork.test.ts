@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { siftLayer } from '../../../src/domain/network/ordering/heuristics';
 import { buildLayers, countCrossings } from '../../../src/domain/network/ordering/layers';

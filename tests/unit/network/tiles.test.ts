@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { getTileRange, listTiles } from '../../../src/domain/network/tiles';
 import { buildTileShapes } from '../../../src/domain/network/tileShapes';

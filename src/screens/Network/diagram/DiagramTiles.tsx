@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Path, Text } from 'react-native-svg';
+import Svg, { Circle, Path, Rect as SvgRect, Text } from 'react-native-svg';
 
 import { COLORS } from '../../../../constants/colors';
 import type { Rect } from '../../../../types/services';
@@ -42,14 +42,18 @@ const Tile = memo(function Tile({
   width,
   height,
 }: TileProps): ReactElement {
-  const slice = { top: y / resolution, bottom: (y + height) / resolution };
+  const region = {
+    x: x / resolution,
+    y: y / resolution,
+    width: width / resolution,
+    height: height / resolution,
+  };
+  const slice = { top: region.y, bottom: region.y + region.height };
   return (
     <View style={[styles.tile, { left: x, top: y }]}>
-      <Svg
-        width={width}
-        height={height}
-        viewBox={[x, y, width, height].map((length) => length / resolution).join(' ')}
-      >
+      <Svg width={width} height={height} viewBox={`${region.x} ${region.y} ${region.width} ${region.height}`}>
+        {/* Opaque, so that translucent edges do not darken where tiles overlap. */}
+        <SvgRect {...region} fill={COLORS.surface} />
         {buildTileShapes(layout, slice, resolution, selection).map(renderShape)}
       </Svg>
     </View>
@@ -93,5 +97,5 @@ export function DiagramTiles({ layout, selection, grid, panZoom }: DiagramTilesP
 
 const styles = StyleSheet.create({
   layer: { position: 'absolute', transformOrigin: 'left top', pointerEvents: 'none' },
-  tile: { position: 'absolute', backgroundColor: COLORS.surface },
+  tile: { position: 'absolute' },
 });

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { COLORS } from '../../../../constants/colors';
-import { RADII, SPACING } from '../../../../constants/spacing';
+import { RADII } from '../../../../constants/spacing';
 import { IconButton } from '../../../components/IconButton';
 import { NETWORK_STRINGS } from '../../../data/strings/network';
 import type { PanZoom } from '../../../hooks/usePanZoom';
@@ -46,7 +46,7 @@ export function ZoomButtons({ panZoom, minScale, maxScale }: ZoomButtonsProps): 
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
-    gap: SPACING.xxs,
+
     borderRadius: RADII.pill,
     backgroundColor: COLORS.primarySurface,
   },

@@ -6,8 +6,8 @@ import type { Size } from '../../../../types/services';
 import { fitToViewport } from '../../../domain/network/fitToViewport';
 import type { NetworkLayout } from '../../../domain/network/layoutTypes';
 import type { OrderedNetwork } from '../../../domain/network/ordering/orderNetwork';
-import { findSelectedNode, type Selection } from '../../../domain/network/selection';
-import { getNodeExtent } from '../../../domain/network/shapes';
+import { findRevealTransform } from '../../../domain/network/reveal';
+import type { Selection } from '../../../domain/network/selection';
 import type { TileGrid } from '../../../domain/network/tiles';
 import { clamp, getFitScale } from '../../../domain/panZoom';
 import { usePanZoom, type PanZoom } from '../../../hooks/usePanZoom';
@@ -30,7 +30,7 @@ export interface DiagramView {
   maxScale: number;
 }
 
-/** Lays out `ordered` for the screen, and pans to the selected node when it is out of view. */
+/** Lays out `ordered` for the screen, and pans to the selection when it is out of view. */
 export function useDiagramView(
   ordered: OrderedNetwork,
   { frameSize, viewportSize }: DiagramSizes,
@@ -48,24 +48,13 @@ export function useDiagramView(
   const maxScale = baseScale * MAX_ZOOM;
   const panZoom = usePanZoom({ contentSize, viewportSize, minScale, maxScale, initialScale: baseScale });
 
-  const revealSelection = useEffectEvent(() => {
-    const node = selection && findSelectedNode(layout, selection);
-    if (!node) {
-      return;
-    }
-    const { x, y, scale } = panZoom.getTransform();
-    const { top, bottom } = getNodeExtent(node);
-    const isVisible = y + top * scale >= 0 && y + bottom * scale <= viewportSize.height;
-    const nodeX = x + node.x * scale;
-    if (!isVisible || nodeX < 0 || nodeX > viewportSize.width) {
-      panZoom.moveTo({
-        x: viewportSize.width / 2 - node.x * scale,
-        y: viewportSize.height / 2 - node.y * scale,
-        scale,
-      });
+  const panToSelection = useEffectEvent(() => {
+    const target = selection && findRevealTransform(layout, selection, panZoom.getTransform(), viewportSize);
+    if (target) {
+      panZoom.moveTo(target);
     }
   });
-  useEffect(() => revealSelection(), [selection, layout, viewportSize.height]);
+  useEffect(() => panToSelection(), [selection, layout, viewportSize.height]);
 
   return { layout, grid: { contentSize, viewportSize: frameSize, baseScale }, panZoom, minScale, maxScale };
 }

@@ -6,7 +6,7 @@ import type { Transform } from '../../../domain/panZoom';
 import type { PanZoom } from '../../../hooks/usePanZoom';
 
 /** Returns `select`, a worklet, of the current transform, and renders again only when that result changes. */
-export function useTransformState<Value>(
+export function useTransformState<Value extends object>(
   { transform, initialTransform }: PanZoom,
   select: (transform: Transform) => Value,
 ): Value {

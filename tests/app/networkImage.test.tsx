@@ -1,0 +1,62 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+
+import { FAKE_PNG_BASE64 } from '../../dev/fakes/fakeSvgRasterizer';
+import { FILE_EXPORT_STRINGS } from '../../src/data/strings/fileExport';
+import { BEE_VISIT, findDiagram, FLY_VISIT, openNetwork } from '../support/networkScreen';
+import { pressButton, pressByRole } from '../support/renderApp';
+
+const RECORDS = [{ ...BEE_VISIT, weather: 'sunny' }, FLY_VISIT];
+
+async function shareImage({ fileSharing }) {
+  await pressButton('図を画像にして送る');
+  if (Platform.OS === 'android') {
+    await pressButton(FILE_EXPORT_STRINGS.share);
+  }
+  await waitFor(() => expect(fileSharing.sharedFiles).toHaveLength(1));
+  return fileSharing.sharedFiles[0];
+}
+
+test('the diagram is shared as a PNG named after the survey', async () => {
+  const { fakes } = await openNetwork(RECORDS);
+
+  const file = await shareImage(fakes);
+
+  expect(file).toMatchObject({ fileName: 'みどり公園_つながり_20260517.png', mimeType: 'image/png' });
+  expect(Buffer.from(file.bytes).toString('base64')).toBe(FAKE_PNG_BASE64);
+});
+
+test('the image of a filtered network names the filter', async () => {
+  const { fakes } = await openNetwork(RECORDS);
+  await pressButton('しぼりこむ');
+  await pressByRole('checkbox', '天気、晴れ');
+  await pressButton('結果を見る');
+  await findDiagram(1, 1);
+
+  await shareImage(fakes);
+
+  const [{ svgXml }] = fakes.svgRasterizer.requests;
+  expect(svgXml).toContain('天気：晴れ');
+  expect(svgXml).not.toContain('ハナアブ');
+});
+
+test('a failed rasterisation shows an error and can be repeated', async () => {
+  const { fakes } = await openNetwork(RECORDS);
+  fakes.svgRasterizer.mode = 'error';
+  await pressButton('図を画像にして送る');
+  await screen.findByText(/うまくいきませんでした/);
+  await pressButton('とじる');
+  fakes.svgRasterizer.mode = 'complete';
+
+  expect((await shareImage(fakes)).mimeType).toBe('image/png');
+});
+
+test('a full disk gives the storage message and shares nothing', async () => {
+  const { fakes } = await openNetwork(RECORDS);
+  fakes.fileSystem.setAvailableBytes(0);
+
+  await pressButton('図を画像にして送る');
+
+  expect(await screen.findByText(/空き容量が足りません/)).toBeOnTheScreen();
+  expect(fakes.fileSharing.sharedFiles).toEqual([]);
+});
