@@ -18,7 +18,7 @@ test.each([
   ['甲虫目', 'せなかにまっすぐな線'],
   ['カメムシ目', 'せなかに大きな三角'],
   ['その他', 'カニグモ'],
-  ['ハチ？ アブ？', '短くて、目立たない'],
+  ['ハチ？ アブ？', 'とても短い'],
   ['写真のとり方', '小さすぎる'],
   ['ハチに気をつけよう', 'ひとつでもあれば、すぐ119番'],
 ])('the guide opens the page %s', async (title, expectedText) => {
@@ -52,7 +52,7 @@ test('back returns to the index after reading the next page', async () => {
 });
 
 test('the last page has no next button', async () => {
-  await openTopic('ハチに気をつけよう');
+  await openTopic('ハチ？ アブ？');
 
   expect(screen.queryByRole('button', { name: /^つぎ/ })).toBeNull();
 });

@@ -114,5 +114,5 @@ test("the chosen group's names are offered first", async () => {
 
   await enterText('虫の名前', 'はな');
 
-  expect(screen.getAllByRole('button', { name: /ハナ/ })[0]).toHaveAccessibleName('ハナムグリ');
+  expect(screen.getAllByRole('button', { name: /^ハナ/ })[0]).toHaveAccessibleName('ハナムグリ');
 });

@@ -14,7 +14,7 @@ async function openSettings(seed?) {
 }
 
 async function saveObserverName(text) {
-  await pressButton(/^記録する人/);
+  await pressButton('記録する人');
   await enterText('ニックネームや班の名前', text);
   await pressButton('保存');
 }
@@ -25,7 +25,7 @@ describe('observer name', () => {
 
     await saveObserverName('　３班　');
 
-    expect(await screen.findByRole('button', { name: '記録する人、3班' })).toBeOnTheScreen();
+    expect(await screen.findByText('3班')).toBeOnTheScreen();
     expect((await runtime.database.read(getSettings)).observerName).toBe('3班');
   });
 
@@ -34,7 +34,7 @@ describe('observer name', () => {
 
     await saveObserverName('');
 
-    expect(await screen.findByRole('button', { name: '記録する人、なし' })).toBeOnTheScreen();
+    expect(await screen.findByText('名前を入れない')).toBeOnTheScreen();
   });
 
   test('is refused when it exceeds MAX_OBSERVER_NAME_LENGTH', async () => {

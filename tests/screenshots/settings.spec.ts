@@ -8,17 +8,18 @@ import {
 } from '../browser/support';
 
 test('settings', async ({ page }) => {
-  await openPreview(page, { sample: 'class' });
+  await openPreview(page);
   await pressButton(page, '設定');
   await captureScreen(page, 'settings');
 
-  await pressButton(page, /^記録する人/);
+  await pressButton(page, '記録する人');
   await captureScreen(page, 'settings-observer');
   await page.getByRole('textbox').fill('あ'.repeat(31));
   await pressButton(page, '保存');
   await captureScreen(page, 'settings-observer-error');
   await page.getByRole('textbox').fill('みどり小学校 4年2組 ミツバチたんけんたい 3班');
   await pressButton(page, '保存');
+  await getVisibleText(page, /^みどり小学校/).waitFor();
 
   await setPreviewParameters(page, { disk: 'full' });
   await page.getByRole('switch').click();

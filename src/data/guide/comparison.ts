@@ -14,22 +14,22 @@ export interface Comparison {
 export const COMPARISONS: readonly Comparison[] = [
   {
     title: 'しょっかく',
-    bee: { x: 16, y: 3, text: '長くて、よく目立つ' },
-    hoverfly: { x: 16, y: 3, text: '短くて、目立たない' },
+    bee: { x: 16, y: 5, text: '長くて目立つ' },
+    hoverfly: { x: 16, y: 5, text: 'とても短い' },
   },
   {
     title: '目',
-    bee: { x: 16, y: 10, text: '左右にはなれている' },
-    hoverfly: { x: 16, y: 7, text: '大きくて、頭のほとんどが目' },
+    bee: { x: 16, y: 10, text: 'はなれている' },
+    hoverfly: { x: 16, y: 7, text: 'とても大きい' },
   },
   {
     title: 'はね',
-    bee: { x: 25, y: 16, text: '左右で4まい。重なって見えることも' },
-    hoverfly: { x: 25, y: 16, text: '左右で2まい' },
+    bee: { x: 25, y: 16, text: 'ぜんぶで4まい' },
+    hoverfly: { x: 25, y: 16, text: 'ぜんぶで2まい' },
   },
   {
     title: 'はり',
-    bee: { x: 16, y: 27, text: 'メスにはある。さわらないでね' },
-    hoverfly: { x: 16, y: 27, text: 'ないので、ささない' },
+    bee: { x: 16, y: 27, text: 'メスにはある' },
+    hoverfly: { x: 16, y: 27, text: 'ない（ささない）' },
   },
 ];

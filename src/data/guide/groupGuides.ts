@@ -6,20 +6,20 @@ import type { GroupGuide } from './types';
 export const GROUP_GUIDES: Record<InsectGroupKey, GroupGuide> = {
   hymenoptera: {
     callouts: [
-      { x: 10, y: 2, title: 'しょっかくが長め', text: 'とちゅうで「く」の字にまがるものが多いよ。' },
+      { x: 11, y: 3.5, title: 'しょっかくが長め', text: '「く」の字にまがるものが多いよ。' },
       {
         x: 27,
         y: 13,
         title: 'はねは4まい',
         text: '前と後ろがつながって、2まいに見えることも。はたらきアリにはないよ。',
       },
-      { x: 15.5, y: 31, title: 'はりをもつものがいる', text: 'さすのはメスだけ。さわらずに見よう。' },
+      { x: 15, y: 31, title: 'はりをもつものがいる', text: 'さすのはメスだけ。さわらずに見よう。' },
     ],
     members: [
       {
         sprite: GROUP_SPRITES.hymenoptera,
         title: 'セイヨウミツバチ',
-        text: '後ろ足に花粉だんごをつけて運ぶよ。',
+        text: '後ろ足に花粉だんごをつけるよ。',
       },
       { sprite: GUIDE_SPRITES.bumblebee, title: 'マルハナバチ', text: 'まるくて、ふさふさの毛があるよ。' },
       { sprite: GUIDE_SPRITES.ant, title: 'アリ', text: 'アリもハチ目。歩いてみつをなめにくるよ。' },
@@ -71,9 +71,9 @@ export const GROUP_GUIDES: Record<InsectGroupKey, GroupGuide> = {
   },
   diptera: {
     callouts: [
-      { x: 16.5, y: 4, title: 'しょっかくが短い', text: 'ハエやハナアブでは、ほとんど目立たないよ。' },
+      { x: 16.5, y: 4, title: 'しょっかくが短い', text: 'ハエやハナアブでは目立たないよ。' },
       { x: 10, y: 8, title: '目がとても大きい', text: '頭のほとんどが目に見えるよ。' },
-      { x: 27, y: 16, title: 'はねは2まい', text: '後ろのはねは、小さなぼうの形になっているよ。' },
+      { x: 27, y: 16, title: 'はねは2まい', text: '後ろのはねは、小さなぼうの形だよ。' },
     ],
     members: [
       {
@@ -84,18 +84,18 @@ export const GROUP_GUIDES: Record<InsectGroupKey, GroupGuide> = {
       {
         sprite: GROUP_SPRITES.diptera,
         title: 'ナミハナアブ',
-        text: 'ミツバチにそっくりだけど、ささないよ。',
+        text: 'ミツバチにそっくりなアブだよ。',
       },
       { sprite: GUIDE_SPRITES.greenbottle, title: 'キンバエ', text: '緑色に光るハエ。花粉も運ぶよ。' },
     ],
-    tip: 'カやガガンボもハエ目だよ。ハチとまよったら、目としょっかくを見よう。',
+    tip: 'カやガガンボ、血をすうアブもハエ目だよ。ハチとまよったら、目としょっかくを見よう。',
     relatedTopicKeys: ['beeOrHoverfly'],
   },
   coleoptera: {
     callouts: [
-      { x: 8, y: 13, title: '前のはねがかたい', text: 'よろいのように、せなかをまもっているよ。' },
-      { x: 16.5, y: 19, title: 'せなかにまっすぐな線', text: '左右のはねが、まん中でぴったり合わさるよ。' },
-      { x: 11, y: 26, title: 'とぶはねは、この下', text: 'うすい後ろのはねを、たたんでしまっているよ。' },
+      { x: 8, y: 13, title: '前のはねがかたい', text: 'よろいのように体をまもるよ。' },
+      { x: 16.5, y: 19, title: 'せなかにまっすぐな線', text: '左右のはねが、まん中で合わさるよ。' },
+      { x: 11, y: 26, title: 'とぶはねは、この下', text: 'うすい後ろのはねを、たたんでいるよ。' },
     ],
     members: [
       { sprite: GUIDE_SPRITES.chafer, title: 'コアオハナムグリ', text: '花にもぐって、花粉を食べるよ。' },
@@ -111,9 +111,9 @@ export const GROUP_GUIDES: Record<InsectGroupKey, GroupGuide> = {
   },
   hemiptera: {
     callouts: [
-      { x: 15, y: 6, title: 'はりのような口', text: '頭の下にある細い口をさして、しるをすうよ。' },
+      { x: 15, y: 6, title: 'はりのような口', text: '頭の下の細い口で、しるをすうよ。' },
       { x: 16.5, y: 18, title: 'せなかに大きな三角', text: '多くのカメムシにある目じるしだよ。' },
-      { x: 15.5, y: 27, title: 'はねの先が重なる', text: 'カメムシのはねは、先のほうだけうすいよ。' },
+      { x: 15.5, y: 27, title: 'はねの先が重なる', text: '先のほうだけ、うすくなっているよ。' },
     ],
     members: [
       { sprite: GROUP_SPRITES.hemiptera, title: 'アオクサカメムシ', text: '緑色で、五角形に近い形だよ。' },

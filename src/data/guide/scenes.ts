@@ -20,4 +20,6 @@ export const INDEX_SCENE: readonly SceneLayer[] = [
 export const SAFETY_SCENE: readonly SceneLayer[] = [
   { sprite: GUIDE_SPRITES.nest, x: -44, y: -3, size: 64 },
   { sprite: GUIDE_SPRITES.hornet, x: 38, y: 14, size: 64 },
+  { sprite: GUIDE_SPRITES.hornet, x: -92, y: 36, size: 24 },
+  { sprite: GUIDE_SPRITES.hornet, x: 96, y: 8, size: 24 },
 ];

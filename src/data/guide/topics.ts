@@ -14,17 +14,17 @@ export const GROUP_TOPICS: readonly GuideTopic[] = CLASSIFIER_LABELS.map(
 
 export const ADVICE_TOPICS: readonly GuideTopic[] = [
   {
-    key: 'beeOrHoverfly',
-    title: 'ハチ？ アブ？',
-    summary: 'そっくりな虫の見わけ方',
-    sprite: GUIDE_SPRITES.hoverfly,
-  },
-  { key: 'framing', title: '写真のとり方', summary: 'よい写真と、おしい写真', sprite: SPRITES.iconFlower },
-  {
     key: 'safety',
     title: 'ハチに気をつけよう',
     summary: '出かける前に読んでね',
     sprite: GUIDE_SPRITES.hornet,
+  },
+  { key: 'framing', title: '写真のとり方', summary: 'よい写真と、おしい写真', sprite: SPRITES.iconFlower },
+  {
+    key: 'beeOrHoverfly',
+    title: 'ハチ？ アブ？',
+    summary: 'そっくりな虫の見わけ方',
+    sprite: GUIDE_SPRITES.hoverfly,
   },
 ];
 

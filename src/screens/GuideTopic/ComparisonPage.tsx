@@ -24,7 +24,7 @@ const INSECTS = [
 
 /** Points per art pixel. */
 const CLOSE_UP_SCALE = 5;
-const CLOSE_UP_SIZE = 80;
+const CLOSE_UP_SIZE = 88;
 
 function CloseUp({ name, sprite, part }: { name: string; sprite: number; part: ComparedPart }): ReactElement {
   const left = CLOSE_UP_SIZE / 2 - part.x * CLOSE_UP_SCALE;

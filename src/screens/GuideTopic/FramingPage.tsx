@@ -10,6 +10,7 @@ import { SectionLabel } from '../../components/SectionLabel';
 import { SpriteScene } from '../../components/SpriteScene';
 import { BAD_EXAMPLES, GOOD_EXAMPLES, type FramingExample } from '../../data/guide/framing';
 import { GUIDE_STRINGS } from '../../data/strings/guide';
+import { BADGE_SIZE } from './NumberBadge';
 
 const VERDICTS = {
   good: { icon: 'checkmark', color: COLORS.primary },
@@ -65,7 +66,10 @@ const styles = StyleSheet.create({
     position: 'absolute',
     top: SPACING.sm,
     left: SPACING.sm,
-    padding: SPACING.xxs,
+    width: BADGE_SIZE,
+    height: BADGE_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
     borderRadius: RADII.pill,
     borderWidth: 2,
     borderColor: COLORS.surface,

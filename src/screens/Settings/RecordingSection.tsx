@@ -30,7 +30,7 @@ export function RecordingSection({ settings }: { settings: Settings }): ReactEle
         <ListRow
           icon="person-outline"
           label={SETTINGS_STRINGS.observerName}
-          value={settings.observerName || SETTINGS_STRINGS.observerNameUnset}
+          description={settings.observerName || SETTINGS_STRINGS.observerNameUnset}
           onPress={() => setIsEditingName(true)}
         />
         <SwitchRow
