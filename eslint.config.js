@@ -38,7 +38,7 @@ const NATIVE_ONLY_MODULES = [
 const APP_FILES = ['App.tsx', 'index.ts', '{src,services,constants,types}/**/*.{ts,tsx}'];
 
 module.exports = defineConfig([
-  { ignores: ['**/dist/', '**/.expo/', 'android/', 'ios/', 'screenshots/', 'test-results/', 'dev/public/'] },
+  { ignores: ['**/dist/', '**/.expo/', 'android/', 'ios/', 'screenshots/', 'test-results/'] },
   expoConfig,
   { files: ['**/*.js'], languageOptions: { globals: globals.node } },
   {
