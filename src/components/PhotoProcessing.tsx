@@ -33,7 +33,12 @@ export function PhotoProcessing({ uri }: { uri: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  container: { alignItems: 'center', justifyContent: 'center', padding: SPACING.sm },
+  container: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: SPACING.sm,
+    backgroundColor: COLORS.cameraBackground,
+  },
   scrim: { backgroundColor: COLORS.scrim },
   card: { maxWidth: '100%', alignItems: 'center' },
   message: { flexShrink: 1 },

@@ -105,3 +105,8 @@ export const positionSchema = z.preprocess(
     })
     .transform(convertToLocation),
 );
+
+/** Returns the stored form of `input`, or NO_LOCATION while it is invalid. */
+export function parsePosition(input: PositionInput): ObservationLocation {
+  return positionSchema.safeParse(input).data ?? NO_LOCATION;
+}

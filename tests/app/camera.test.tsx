@@ -49,8 +49,8 @@ describe('permission', () => {
     expect(await findPreview()).toBeOnTheScreen();
   });
 
-  test('after a final refusal a button opens the system settings', async () => {
-    const { fakes } = await renderCamera({ permission: DENIED });
+  test.each([DENIED_ONCE, DENIED])('in state %j a button opens the system settings', async (permission) => {
+    const { fakes } = await renderCamera({ permission });
 
     await pressButton('設定をひらく');
 

@@ -10,13 +10,13 @@ export const CAMERA_STRINGS = {
   title: 'カメラ',
   permissionBubble: 'カメラを使わせてね',
   permissionTitle: 'カメラが使えません',
-  permissionAskMessage: '虫と花の写真をとるために、カメラの使用を許可してください。写真は外に送られません。',
-  permissionSettingsMessage: '「設定」でカメラの使用を許可してください。とってある写真からも記録できます。',
+  permissionAskMessage: 'カメラの使用を許可してください。\n写真は外に送られません。',
+  permissionSettingsMessage: '「設定」でカメラを許可してください。\nアルバムの写真でも記録できます。',
   allowCamera: 'カメラを許可する',
   openSettings: '設定をひらく',
   errorBubble: 'あれれ、うつらないよ',
   errorTitle: 'カメラをひらけませんでした',
-  errorMessage: 'カメラを使っているほかのアプリをとじて、もう一度ためしてください。',
+  errorMessage: 'カメラを使うほかのアプリをとじて、\nもう一度ためしてください。',
   captureFailed: '写真をとれませんでした。もう一度ためしてください。',
 } as const;
 
@@ -26,7 +26,7 @@ export const PHOTO_IMPORT_STRINGS = {
   processing: '虫をしらべています…',
   failedBubble: 'ごめんね、うまくいかなかったよ',
   failedTitle: '写真をとりこめませんでした',
-  unreadablePhoto: 'この写真はひらけません。ほかの写真でためしてください。',
+  unreadablePhoto: 'この写真はひらけません。\nほかの写真でためしてください。',
   pickAgain: '写真をえらびなおす',
 } as const;
 
@@ -37,15 +37,15 @@ export const CARRY_OVER_STRINGS = {
 } as const;
 
 export const LOCATION_STRINGS = {
-  denied: '位置情報が許可されていません。「設定」で許可するか、数字を入力してください。',
+  denied: '位置情報を「設定」で許可してください。',
   disabled: '位置情報がオフになっています。オンにするか、数字を入力してください。',
   unavailable: 'いまの位置がわかりませんでした。空の見える場所で、もう一度ためしてください。',
 } as const;
 
 export const DRAFT_RECOVERY_STRINGS = {
   title: '書きかけの記録があります',
-  newRecordMessage: 'すてると、この写真と入力した内容は消えて、もとにはもどせません。',
-  editMessage: 'すてると、保存していない変更は消えて、もとにはもどせません。',
+  newRecordMessage: 'すてると、写真と入力が消えます。\nもとにはもどせません。',
+  editMessage: 'すてると、なおした内容が消えます。\nもとにはもどせません。',
   resume: 'つづける',
   discard: 'すてる',
 } as const;

@@ -7,9 +7,9 @@ export const EDITOR_STRINGS = {
   saved: '保存しました',
   formatSavedTo: (surveyName: string): string => `「${surveyName}」に保存しました`,
   notFoundTitle: 'この記録は見つかりません',
-  notFoundMessage: 'すでに削除されています。前の画面にもどってください。',
+  notFoundMessage: 'すでに削除されています。\n前の画面にもどってください。',
   openPhoto: '写真を大きく見る',
-  missingPhotoMessage: '記録の内容は、このまま見たりなおしたりできます。',
+  missingPhotoMessage: '記録の内容は、このままなおせます。',
   suggestionNote: '候補です。自分でたしかめてね',
   noSuggestion: '候補なし',
   frameInsect: '虫をかこんでしらべる',
@@ -28,7 +28,7 @@ export const EDITOR_STRINGS = {
   discardEditTitle: '変更をすてますか？',
   delete: 'この記録を削除',
   deleteTitle: 'この記録を削除しますか？',
-  deleteMessage: 'この記録と写真が消えます。もとにはもどせません。',
+  deleteMessage: 'この記録と写真が消えます。\nもとにはもどせません。',
   deleted: '削除しました',
 } as const;
 
@@ -62,8 +62,9 @@ export const POSITION_STRINGS = {
 export const PHOTO_VIEWER_STRINGS = {
   title: '写真をしらべる',
   photo: '記録の写真',
-  hint: '虫がわくいっぱいになるように、動かしてね',
+  hint: '写真を動かして、\n虫をわくに大きく入れよう',
   classify: 'この虫をしらべる',
+  suggestionNote: '候補です。\n自分でたしかめてね',
   classifying: 'しらべています…',
-  noSuggestion: '候補なし。虫をもっと大きくして、もう一度しらべてね',
+  noSuggestion: '候補なし。虫をもっと\n大きくして、ためしてね',
 } as const;

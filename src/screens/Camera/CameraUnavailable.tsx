@@ -3,8 +3,10 @@ import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
+import { TextButton } from '../../components/TextButton';
 import { CAMERA_STRINGS } from '../../data/strings/capture';
 import { COMMON_STRINGS } from '../../data/strings/common';
+import { useAppServices } from '../../hooks/useAppRuntime';
 
 const CONTENT_BY_REASON = {
   requestable: {
@@ -42,6 +44,7 @@ export function CameraUnavailable({
   onResolve,
   onOpenLibrary,
 }: CameraUnavailableProps): ReactElement {
+  const { openSystemSettings } = useAppServices();
   const { buttonLabel, buttonIcon, ...texts } = CONTENT_BY_REASON[reason];
   return (
     <Screen title={CAMERA_STRINGS.title}>
@@ -53,6 +56,13 @@ export function CameraUnavailable({
           variant="outlined"
           onPress={onOpenLibrary}
         />
+        {reason === 'requestable' && (
+          <TextButton
+            label={CAMERA_STRINGS.openSettings}
+            icon="settings-outline"
+            onPress={openSystemSettings}
+          />
+        )}
       </EmptyState>
     </Screen>
   );

@@ -5,6 +5,7 @@ import { RowGroup } from '../../components/RowGroup';
 import { SurveyPickerSheet } from '../../components/SurveyPickerSheet';
 import { EDITOR_STRINGS } from '../../data/strings/recordEditor';
 import { formatFullDateTime } from '../../domain/dateTime';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { useSurvey } from '../../hooks/useSurvey';
 import type { RecordForm } from './useRecordForm';
 
@@ -17,24 +18,29 @@ interface DetailRowsProps {
 export function DetailRows({ form, onEditTime }: DetailRowsProps): ReactElement {
   const { observedAt, surveyId, observerName } = form.values;
   const survey = useSurvey(surveyId);
+  const isNarrow = useIsNarrowLayout();
   const [isPickingSurvey, setIsPickingSurvey] = useState(false);
   return (
     <>
       <RowGroup>
         <ListRow
-          icon="time-outline"
+          icon={isNarrow ? undefined : 'time-outline'}
           label={EDITOR_STRINGS.timeLabel}
           value={formatFullDateTime(observedAt)}
           onPress={onEditTime}
         />
         <ListRow
-          icon="folder-outline"
+          icon={isNarrow ? undefined : 'folder-outline'}
           label={EDITOR_STRINGS.surveyLabel}
           value={survey?.name}
           onPress={() => setIsPickingSurvey(true)}
         />
         {observerName !== '' && (
-          <ListRow icon="person-outline" label={EDITOR_STRINGS.observerLabel} value={observerName} />
+          <ListRow
+            icon={isNarrow ? undefined : 'person-outline'}
+            label={EDITOR_STRINGS.observerLabel}
+            value={observerName}
+          />
         )}
       </RowGroup>
       {isPickingSurvey && (

@@ -8,7 +8,7 @@ import { layoutStyles } from '../../components/layoutStyles';
 import { TextButton } from '../../components/TextButton';
 import { Touchable } from '../../components/Touchable';
 import { EDITOR_STRINGS, POSITION_STRINGS } from '../../data/strings/recordEditor';
-import { isPositionEmpty } from '../../domain/positionInput';
+import { isPositionEmpty, parsePosition } from '../../domain/positionInput';
 import type { RecordForm } from './useRecordForm';
 
 interface EditorBannersProps {
@@ -26,13 +26,18 @@ export function EditorBanners({
   onCheckTime,
 }: EditorBannersProps): ReactElement {
   const { position, timeSource } = form.values;
-  // A banner that vanished when a fix arrives would move the chips under the user's finger, so it changes instead.
+  // Removing the banner when a fix arrives would move the chips during a tap, so its message changes instead.
   const [hadPosition] = useState(!isPositionEmpty(position));
 
   function renderPositionBanner(): ReactElement | null {
-    if (position.source !== 'none' && !isPositionEmpty(position)) {
-      const message = POSITION_STRINGS.formatRecorded(position.accuracyM);
-      return hadPosition ? null : <Banner tone="info" icon="location" message={message} />;
+    if (hadPosition && !isPositionEmpty(position)) {
+      return null;
+    }
+    const { locationSource, locationAccuracyM } = parsePosition(position);
+    if (locationSource !== 'none') {
+      return (
+        <Banner tone="info" icon="location" message={POSITION_STRINGS.formatRecorded(locationAccuracyM)} />
+      );
     }
     if (isLocating) {
       return <Banner tone="info" icon="locate" message={POSITION_STRINGS.locating} />;

@@ -4,6 +4,7 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { MAX_CONTENT_WIDTH, RADII, SCREEN_MARGIN } from '../../../constants/spacing';
 import { layoutStyles } from '../../components/layoutStyles';
+import { clamp } from '../../domain/panZoom';
 import { applyPickerDate, toPickerDate } from '../../domain/pickerDate';
 import { useAppServices } from '../../hooks/useAppRuntime';
 import { EditorBanners } from './EditorBanners';
@@ -13,8 +14,12 @@ import { PhotoViewer } from './PhotoViewer';
 import type { FieldScroll } from './useFieldScroll';
 import type { RecordForm } from './useRecordForm';
 
-/** The photo's share of the window height, which leaves the chips visible on a small phone. */
-const PHOTO_HEIGHT_FRACTION = 0.26;
+/** At this height for its width, a cropped portrait photo still shows all of the camera's framing guide. */
+const PHOTO_HEIGHT_RATIO = 2 / 3;
+const MIN_PHOTO_HEIGHT = 120;
+
+/** The window height that the bars, banners and chips need. The photo gets at most the rest. */
+const RESERVED_HEIGHT = 420;
 
 /** The space between the caret and the keyboard: the footer and one row of completions. */
 const KEYBOARD_CLEARANCE = 150;
@@ -40,14 +45,14 @@ export function EditorBody({ form, fieldScroll, isLocating }: EditorBodyProps): 
     setIsPickingTime(false);
   }
 
-  const stackedStyle = [
-    { height: height * PHOTO_HEIGHT_FRACTION },
-    width > MAX_CONTENT_WIDTH && styles.insetPhoto,
-  ];
+  const columnWidth = Math.min(width, MAX_CONTENT_WIDTH);
+  const photoHeight = clamp(height - RESERVED_HEIGHT, MIN_PHOTO_HEIGHT, columnWidth * PHOTO_HEIGHT_RATIO);
+  const stackedStyle = [{ height: photoHeight }, width > MAX_CONTENT_WIDTH && styles.insetPhoto];
   const photo = (
     <EditorPhoto
       form={form}
       isMissing={isPhotoMissing}
+      contentFit={isLandscape ? 'contain' : 'cover'}
       style={isLandscape ? styles.sidePhoto : stackedStyle}
       onMissing={() => setIsPhotoMissing(true)}
       onOpen={() => setIsViewingPhoto(true)}
@@ -57,26 +62,27 @@ export function EditorBody({ form, fieldScroll, isLocating }: EditorBodyProps): 
   return (
     <View style={styles.body}>
       {isLandscape && photo}
-      <KeyboardAwareScrollView
-        ref={scrollViewRef}
-        bottomOffset={KEYBOARD_CLEARANCE}
-        keyboardShouldPersistTaps="handled"
-        style={layoutStyles.fill}
-      >
-        <EditorBanners
-          form={form}
-          isLocating={isLocating}
-          onEnterPosition={() => scrollToField('latitudeText')}
-          onCheckTime={() => setIsPickingTime(true)}
-        />
-        {!isLandscape && photo}
-        <EditorFields
-          form={form}
-          trackFields={trackFields}
-          onFrameInsect={isPhotoMissing ? undefined : () => setIsViewingPhoto(true)}
-          onEditTime={() => setIsPickingTime(true)}
-        />
-      </KeyboardAwareScrollView>
+      <View style={layoutStyles.fill}>
+        <KeyboardAwareScrollView
+          ref={scrollViewRef}
+          bottomOffset={KEYBOARD_CLEARANCE}
+          keyboardShouldPersistTaps="handled"
+        >
+          <EditorBanners
+            form={form}
+            isLocating={isLocating}
+            onEnterPosition={() => scrollToField('latitudeText')}
+            onCheckTime={() => setIsPickingTime(true)}
+          />
+          {!isLandscape && photo}
+          <EditorFields
+            form={form}
+            trackFields={trackFields}
+            onFrameInsect={isPhotoMissing ? undefined : () => setIsViewingPhoto(true)}
+            onEditTime={() => setIsPickingTime(true)}
+          />
+        </KeyboardAwareScrollView>
+      </View>
       {isViewingPhoto && <PhotoViewer form={form} onClose={() => setIsViewingPhoto(false)} />}
       {isPickingTime && (
         <DateTimePicker

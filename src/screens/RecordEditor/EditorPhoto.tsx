@@ -16,12 +16,20 @@ import type { RecordForm } from './useRecordForm';
 interface EditorPhotoProps {
   form: RecordForm;
   isMissing: boolean;
+  contentFit: 'cover' | 'contain';
   style: StyleProp<ViewStyle>;
   onMissing(): void;
   onOpen(): void;
 }
 
-export function EditorPhoto({ form, isMissing, style, onMissing, onOpen }: EditorPhotoProps): ReactElement {
+export function EditorPhoto({
+  form,
+  isMissing,
+  contentFit,
+  style,
+  onMissing,
+  onOpen,
+}: EditorPhotoProps): ReactElement {
   const { fileSystem } = useAppServices();
   const { photoPath, flowerName, weather } = form.values;
   const carryOver = form.draft.origin?.carryOver;
@@ -46,6 +54,7 @@ export function EditorPhoto({ form, isMissing, style, onMissing, onOpen }: Edito
         <Image
           testID="record-photo"
           source={{ uri: fileSystem.getImageUri(photoPath) }}
+          contentFit={contentFit}
           cachePolicy="memory"
           style={StyleSheet.absoluteFill}
           onError={onMissing}

@@ -14,7 +14,8 @@ import { LABELS_BY_KEY } from '../../data/classifierLabels';
 import { FIELD_LABELS, GROUP_PICKER_STRINGS } from '../../data/strings/common';
 import { EDITOR_STRINGS } from '../../data/strings/recordEditor';
 import { findGroupKey } from '../../domain/names';
-import { NoSuggestion } from './NoSuggestion';
+import { FrameInvitation } from './FrameInvitation';
+import { GroupTiles } from './GroupTiles';
 import { SuggestionChips } from './SuggestionChips';
 import type { RecordForm } from './useRecordForm';
 
@@ -45,7 +46,12 @@ export function GroupSection({ form, onFrameInsect }: GroupSectionProps): ReactE
       {hasSuggestions ? (
         <SuggestionChips suggestions={suggestions} insectGroup={insectGroup} onSelect={selectGroup} />
       ) : (
-        <NoSuggestion insectGroup={insectGroup} onSelect={selectGroup} onFrameInsect={onFrameInsect} />
+        <>
+          {onFrameInsect && <FrameInvitation onPress={onFrameInsect} />}
+          {form.draft.observation.insectGroup === null && (
+            <GroupTiles selectedKey={groupKey} onSelect={selectGroup} />
+          )}
+        </>
       )}
       <Touchable
         label={`${FIELD_LABELS.insectGroup}、${valueText}`}

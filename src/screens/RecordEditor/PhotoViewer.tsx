@@ -12,7 +12,7 @@ import { Overlay } from '../../components/Overlay';
 import { OverlayIconButton } from '../../components/OverlayIconButton';
 import { CAMERA_STRINGS } from '../../data/strings/capture';
 import { COMMON_STRINGS } from '../../data/strings/common';
-import { EDITOR_STRINGS, PHOTO_VIEWER_STRINGS } from '../../data/strings/recordEditor';
+import { PHOTO_VIEWER_STRINGS } from '../../data/strings/recordEditor';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppRuntime } from '../../hooks/useAppRuntime';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
@@ -60,7 +60,7 @@ export function PhotoViewer({ form, onClose }: PhotoViewerProps): ReactElement {
     if (!hasClassified) {
       return PHOTO_VIEWER_STRINGS.hint;
     }
-    return suggestions.length > 0 ? EDITOR_STRINGS.suggestionNote : PHOTO_VIEWER_STRINGS.noSuggestion;
+    return suggestions.length > 0 ? PHOTO_VIEWER_STRINGS.suggestionNote : PHOTO_VIEWER_STRINGS.noSuggestion;
   }
 
   useAnnouncement(getMessage());

@@ -15,11 +15,13 @@ import { POSITION_STRINGS } from '../../data/strings/recordEditor';
 import {
   hasSameText,
   isPositionEmpty,
+  parsePosition,
   splitCoordinatePair,
   toPositionInput,
 } from '../../domain/positionInput';
 import { useAppRuntime } from '../../hooks/useAppRuntime';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { getCurrentLocation } from '../../operations/positionFix';
 import type { RecordForm } from './useRecordForm';
 
@@ -34,7 +36,9 @@ const COORDINATE_FIELDS = [
 export function PositionSection({ form }: { form: RecordForm }): ReactElement {
   const runtime = useAppRuntime();
   const action = useAsyncAction();
+  const isNarrow = useIsNarrowLayout();
   const { position } = form.values;
+  const location = parsePosition(position);
   const keystrokeCountRef = useRef(0);
   // The inputs are uncontrolled. They are remounted with `shown` when the position changes other than by typing.
   const [shown, setShown] = useState({ position, revision: 0 });
@@ -96,9 +100,9 @@ export function PositionSection({ form }: { form: RecordForm }): ReactElement {
           }
         />
       )}
-      <View key={shown.revision} style={styles.fields}>
+      <View key={shown.revision} style={[styles.fields, !isNarrow && styles.sideBySide]}>
         {COORDINATE_FIELDS.map(({ field, label }) => (
-          <View key={field} style={[layoutStyles.fill, styles.section]}>
+          <View key={field} style={[styles.section, !isNarrow && layoutStyles.fill]}>
             <AppText variant="caption" color={COLORS.textSecondary} aria-hidden>
               {label}
             </AppText>
@@ -117,9 +121,9 @@ export function PositionSection({ form }: { form: RecordForm }): ReactElement {
           </View>
         ))}
       </View>
-      {position.source !== 'none' && !isPositionEmpty(position) && (
+      {location.locationSource !== 'none' && (
         <AppText variant="caption" color={COLORS.textSecondary}>
-          {POSITION_STRINGS.formatSource(position.source, position.accuracyM)}
+          {POSITION_STRINGS.formatSource(location.locationSource, location.locationAccuracyM)}
         </AppText>
       )}
     </View>
@@ -128,5 +132,6 @@ export function PositionSection({ form }: { form: RecordForm }): ReactElement {
 
 const styles = StyleSheet.create({
   section: { gap: SPACING.xs },
-  fields: { flexDirection: 'row', gap: SPACING.sm },
+  fields: { gap: SPACING.sm },
+  sideBySide: { flexDirection: 'row' },
 });

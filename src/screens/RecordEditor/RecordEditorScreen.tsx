@@ -11,7 +11,8 @@ import { useDraftQuery } from './useDraftQuery';
 export function RecordEditorScreen({ route }: ScreenProps<'RecordEditor'>): ReactElement {
   const query = useDraftQuery(route.params.observationId);
   if (query.status === 'ready' && query.data.draft !== null) {
-    return <RecordEditor draft={query.data.draft} isLocating={query.data.isLocating} />;
+    const { draft, isLocating } = query.data;
+    return <RecordEditor key={draft.observation.id} draft={draft} isLocating={isLocating} />;
   }
   return (
     <Screen title="">
