@@ -38,7 +38,7 @@ export function CountBarRow({ item, maxCount, onPress }: CountBarRowProps): Reac
       ) : (
         <Sprite source={item.sprite} size={SPRITE_SIZE} />
       )}
-      <AppText variant="caption" style={styles.name}>
+      <AppText variant="caption" numberOfLines={3} style={styles.name}>
         {item.name}
       </AppText>
       <View style={styles.track}>
@@ -95,9 +95,9 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     paddingVertical: SPACING.xxs,
   },
-  // Fractions of the row rather than flex, so that a long count does not shift the start of its bar.
-  name: { width: '36%' },
+  // A fixed fraction of the row, so that every bar starts at the same position.
+  name: { width: '40%' },
   track: { flex: 1 },
   bar: { height: 14, minWidth: RADII.bar, borderRadius: RADII.bar },
-  count: { minWidth: 52 },
+  count: { minWidth: 44 },
 });

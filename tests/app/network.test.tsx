@@ -78,6 +78,17 @@ describe('selection', () => {
     expect(screen.queryByRole('button', { name: /マルハナバチ/ })).toBeNull();
   });
 
+  test('a node with many partners lists the rest on request', async () => {
+    await openDiagram(
+      Array.from({ length: 21 }, (_, index) => ({ flowerName: '花', insectName: `${index + 10}号` })),
+    );
+    await tapLabel('花');
+
+    await pressButton('ほかの1種類も見る');
+
+    expect(screen.getByRole('button', { name: '30号、1回' })).toBeOnTheScreen();
+  });
+
   test('a node dims the nodes that are not its partners', async () => {
     await openDiagram();
 
@@ -103,7 +114,7 @@ describe('selection', () => {
 
     await pressButton('記録を見る');
 
-    expect(await screen.findAllByRole('button', { name: /タンポポ.*ミツバチ/ })).toHaveLength(3);
+    expect(await screen.findAllByRole('button', { name: /^ミツバチ、タンポポ/ })).toHaveLength(3);
     expect(screen.queryByRole('button', { name: /ハナアブ/ })).toBeNull();
   });
 
@@ -145,7 +156,7 @@ describe('records without both names', () => {
   test('the empty state says which names are needed', async () => {
     await openNetwork([{ flowerName: 'タンポポ' }]);
 
-    expect(await screen.findByText(/^花の名前と虫の名前が両方ある記録をふやすと/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^花の名前と虫の名前が両方ある記録を/)).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: '図を画像にして送る' })).toBeNull();
   });
 

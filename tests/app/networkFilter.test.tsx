@@ -86,6 +86,6 @@ test('the records of a selection keep the filter', async () => {
 
   await pressButton('記録を見る');
 
-  expect(await screen.findByRole('button', { name: /タンポポ.*ヒラタアブ/ })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: /^ヒラタアブ、タンポポ/ })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /ミツバチ/ })).toBeNull();
 });

@@ -1,4 +1,5 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { Path, Text } from 'react-native-svg';
@@ -13,6 +14,8 @@ export const FLY_VISIT = { flowerName: 'タンポポ', insectName: 'ハナアブ
 
 /** Launches the app with one survey of `seeds`, and opens that survey. */
 export async function openSeededSurvey(seeds) {
+  // Jest's default font scale of 2 would open the diagram enlarged.
+  Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
   const app = await renderApp({
     seed: async (runtime) => seedObservations(runtime, (await seedSurvey(runtime, 'みどり公園')).id, seeds),
   });

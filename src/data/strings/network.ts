@@ -20,12 +20,12 @@ export const NETWORK_STRINGS = {
   creatingImage: '画像をつくっています',
   emptyBubble: 'どの花に、どの虫が\nきたかな？',
   emptyTitle: 'まだつながりがありません',
-  emptyMessage: '花の名前と虫の名前が両方ある記録をふやすと、つながりの図が見られます。',
-  emptyGroupMessage: '花の名前と虫のなかまが両方ある記録をふやすと、つながりの図が見られます。',
+  emptyMessage: '花の名前と虫の名前が両方ある記録を\nふやすと、つながりの図が見られます。',
+  emptyGroupMessage: '花の名前と虫のなかまが両方ある記録を\nふやすと、つながりの図が見られます。',
   completeNames: '記録に名前を入れる',
   returnToSurvey: '調査にもどる',
   filteredEmptyTitle: '条件に合うつながりがありません',
-  filteredEmptyMessage: '日付や天気などの条件をかえてみてください。',
+  filteredEmptyMessage: '日付や天気などの条件を\nかえてみてください。',
   excludedTitle: '名前がそろっていない記録',
   openRecords: '記録を見る',
   pairTotals: 'この花と虫の、ぜんぶの記録',
@@ -50,6 +50,7 @@ export const NETWORK_STRINGS = {
   formatPairSummary: (weight: number): string => `${weight}回きました`,
   formatNodeAbove: (name: string): string => `上にある${name}へ`,
   formatNodeBelow: (name: string): string => `下にある${name}へ`,
+  formatShowMore: (count: number): string => `ほかの${count}種類も見る`,
   formatImageName: (surveyName: string): string => `${surveyName}_つながり`,
 } as const;
 

@@ -5,8 +5,8 @@ import { estimateTextWidth, LABEL_LINE_HEIGHT, wrapName } from './labelText';
 import type { LabelPlacement, LayoutNode, Side } from './layoutTypes';
 import { getInsectColor, type Scale } from './scales';
 
-const LABEL_GAP = 5;
-const ROW_GAP = 4;
+const LABEL_GAPS: Record<LabelPlacement, number> = { below: 2, beside: 5 };
+const ROW_GAPS: Record<LabelPlacement, number> = { below: 8, beside: 4 };
 
 // Fractions of the frame's width. An inset is the distance of a column's centres from its side of the frame.
 const SIDE_MARGIN = 0.02;
@@ -40,7 +40,7 @@ function getInset(
   const outerExtents = nodes.map(({ name, recordCount }) =>
     labelPlacement === 'below'
       ? estimateTextWidth(name) / 2
-      : getRadius(recordCount) + LABEL_GAP + estimateTextWidth(name),
+      : getRadius(recordCount) + LABEL_GAPS.beside + estimateTextWidth(name),
   );
   const inset = frameWidth * SIDE_MARGIN + Math.floor(Math.max(...outerExtents)) + 1;
   return clamp(inset, frameWidth * MIN_INSET, frameWidth * MAX_INSETS[labelPlacement][side]);
@@ -53,10 +53,10 @@ export function measureRows(nodes: readonly NetworkNode[], options: ColumnOption
   return nodes.map((node) => {
     const radius = options.getRadius(node.recordCount);
     const outerWidth = inset - options.frameWidth * SIDE_MARGIN;
-    const lines = wrapName(node.name, isBelow ? 2 * outerWidth : outerWidth - radius - LABEL_GAP);
+    const lines = wrapName(node.name, isBelow ? 2 * outerWidth : outerWidth - radius - LABEL_GAPS.beside);
     const labelHeight = lines.length * LABEL_LINE_HEIGHT;
-    const height = isBelow ? 2 * radius + LABEL_GAP + labelHeight : Math.max(2 * radius, labelHeight);
-    return { node, x, radius, lines, height: height + ROW_GAP };
+    const height = isBelow ? 2 * radius + LABEL_GAPS.below + labelHeight : Math.max(2 * radius, labelHeight);
+    return { node, x, radius, lines, height: height + ROW_GAPS[options.labelPlacement] };
   });
 }
 
@@ -65,8 +65,8 @@ export function positionRow(row: Row, centreY: number, { side, labelPlacement }:
   const { node, x, radius, lines } = row;
   const width = Math.max(...lines.map(estimateTextWidth));
   const height = lines.length * LABEL_LINE_HEIGHT;
-  const offset = radius + LABEL_GAP;
-  const y = labelPlacement === 'below' ? centreY - (LABEL_GAP + height) / 2 : centreY;
+  const offset = radius + LABEL_GAPS[labelPlacement];
+  const y = labelPlacement === 'below' ? centreY - (LABEL_GAPS.below + height) / 2 : centreY;
   const bounds =
     labelPlacement === 'below'
       ? { x: x - width / 2, y: y + offset, width, height }

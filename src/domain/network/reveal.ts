@@ -15,8 +15,8 @@ function getExtent(nodes: readonly LayoutNode[], scale: number): Slice {
 }
 
 /**
- * Returns the transform that shows the selection with all its partners. When they do not fit, it centres a selected
- * node that is out of view. Returns null when the view should stay.
+ * Returns the transform that shows the selection with all its partners. When they do not fit, it fills the view
+ * with a selected edge, or centres a selected node that is hidden. Returns null when the view should stay.
  */
 export function findRevealTransform(
   layout: NetworkLayout,
@@ -41,7 +41,9 @@ export function findRevealTransform(
   let nextY = y;
   if (extent.bottom - extent.top <= viewportSize.height) {
     nextY = clamp(y, -extent.top, viewportSize.height - extent.bottom);
-  } else if (!isEdge && (y + nodeExtent.top < 0 || y + nodeExtent.bottom > viewportSize.height)) {
+  } else if (isEdge) {
+    nextY = clamp(y, viewportSize.height - extent.bottom, -extent.top);
+  } else if (y + nodeExtent.top < 0 || y + nodeExtent.bottom > viewportSize.height) {
     nextY = viewportSize.height / 2 - node.y * scale;
   }
   return nextX === x && nextY === y ? null : { x: nextX, y: nextY, scale };

@@ -41,7 +41,7 @@ export function NetworkList({ network, onOpenRecords }: NetworkListProps): React
 
   function renderItem({ item }: { item: ListItem }): ReactElement {
     if ('target' in item) {
-      return <CountBarRow item={item.item} maxCount={maxWeight} onPress={() => onOpenRecords(item.target)} />;
+      return <CountBarRow item={item} maxCount={maxWeight} onPress={() => onOpenRecords(item.target)} />;
     }
     return (
       <View style={styles.nodeRow}>

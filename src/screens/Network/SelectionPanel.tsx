@@ -1,20 +1,47 @@
-import { useMemo, type ReactElement } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { useMemo, useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLORS } from '../../../constants/colors';
 import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, RADII, SCREEN_MARGIN, SPACING } from '../../../constants/spacing';
-import { CountBarRow } from '../../components/CountBarList';
+import { CountBarList } from '../../components/CountBarList';
 import { Icon } from '../../components/Icon';
+import { TextButton } from '../../components/TextButton';
 import { Touchable } from '../../components/Touchable';
 import { NETWORK_STRINGS } from '../../data/strings/network';
 import { toRecordFilter, type Selection } from '../../domain/network/selection';
 import { useAndroidBackButton } from '../../hooks/useAndroidBackButton';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { NetworkView } from '../../operations/loadNetworkView';
-import type { SelectionDescription } from './describeSelection';
+import type { SelectionDescription, SelectionRow } from './describeSelection';
 import { SelectionHeader } from './SelectionHeader';
 import { useLatestRecord } from './useLatestRecord';
+
+/** A flower can have hundreds of partners. Mounting them all would delay the response to a tap. */
+const INITIAL_ROW_COUNT = 20;
+
+interface SelectionRowsProps {
+  rows: SelectionRow[];
+  onSelect(selection: Selection): void;
+}
+
+function SelectionRows({ rows, onSelect }: SelectionRowsProps): ReactElement {
+  const [isExpanded, setIsExpanded] = useState(false);
+  const shownRows = isExpanded ? rows : rows.slice(0, INITIAL_ROW_COUNT);
+  const hiddenCount = rows.length - shownRows.length;
+  return (
+    <>
+      <CountBarList items={shownRows} onPressItem={(row) => onSelect(row.target)} />
+      {hiddenCount > 0 && (
+        <TextButton
+          label={NETWORK_STRINGS.formatShowMore(hiddenCount)}
+          icon="chevron-down"
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
+    </>
+  );
+}
 
 interface SelectionPanelProps {
   surveyId: string;
@@ -36,29 +63,24 @@ export function SelectionPanel({
   const insets = useSafeAreaInsets();
   const filter = useMemo(() => toRecordFilter(selection, view.insectField, view.filter), [selection, view]);
   const latestRecord = useLatestRecord(surveyId, filter);
-  const maxCount = Math.max(...rows.map((row) => row.item.count));
   const close = (): void => onSelect(null);
   useAndroidBackButton(close);
   useAnnouncement(`${title}、${summary}`);
 
   return (
     <View style={[styles.panel, { marginBottom: -insets.bottom }]} onAccessibilityEscape={close}>
-      <FlatList
+      <ScrollView
         key={JSON.stringify(selection)}
-        data={rows}
         bounces={false}
         contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.sm }]}
-        ListHeaderComponent={
-          <SelectionHeader
-            description={description}
-            photoPath={latestRecord?.photoPath ?? null}
-            onOpenRecords={onOpenRecords}
-          />
-        }
-        renderItem={({ item: { item, target } }) => (
-          <CountBarRow item={item} maxCount={maxCount} onPress={() => onSelect(target)} />
-        )}
-      />
+      >
+        <SelectionHeader
+          description={description}
+          photoPath={latestRecord?.photoPath ?? null}
+          onOpenRecords={onOpenRecords}
+        />
+        <SelectionRows rows={rows} onSelect={onSelect} />
+      </ScrollView>
       <Touchable label={NETWORK_STRINGS.clearSelection} onPress={close} style={styles.closeButton}>
         <Icon name="chevron-down" color={COLORS.textSecondary} />
       </Touchable>

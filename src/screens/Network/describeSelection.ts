@@ -14,8 +14,7 @@ import {
   type Selection,
 } from '../../domain/network/selection';
 
-export interface SelectionRow {
-  item: CountBarItem;
+export interface SelectionRow extends CountBarItem {
   /** What pressing the row selects. */
   target: Selection;
 }
@@ -33,7 +32,13 @@ export interface SelectionDescription {
   rows: SelectionRow[];
 }
 
-function toCountBarItem(side: Side, { key, name, groupKey }: NetworkNode, count: number): CountBarItem {
+function toCountBarItem(
+  side: Side,
+  { key: nameKey, name, groupKey }: NetworkNode,
+  count: number,
+): CountBarItem {
+  // A flower and an insect can have the same name key.
+  const key = `${side}:${nameKey}`;
   return side === 'plant'
     ? { key, name, count, sprite: SPRITES.iconFlower, color: COLORS.plant }
     : { key, name, count, sprite: groupKey && GROUP_SPRITES[groupKey], color: getInsectColor(groupKey) };
@@ -51,7 +56,7 @@ export function describeNode({ side, node, partners }: NodeDetails): SelectionDe
     groupName: groupName === node.name ? undefined : groupName,
     summary: formatSummary(node.recordCount, partners.length),
     rows: partners.map((partner) => ({
-      item: toCountBarItem(partnerSide, partner.node, partner.weight),
+      ...toCountBarItem(partnerSide, partner.node, partner.weight),
       target: { [side]: node.key, [partnerSide]: partner.node.key },
     })),
   };
@@ -65,8 +70,8 @@ function describeEdge({ plant, insect, weight }: EdgeDetails): SelectionDescript
     summary: NETWORK_STRINGS.formatPairSummary(weight),
     rowsLabel: NETWORK_STRINGS.pairTotals,
     rows: [
-      { item: toCountBarItem('plant', plant, plant.recordCount), target: { plant: plant.key } },
-      { item: toCountBarItem('insect', insect, insect.recordCount), target: { insect: insect.key } },
+      { ...toCountBarItem('plant', plant, plant.recordCount), target: { plant: plant.key } },
+      { ...toCountBarItem('insect', insect, insect.recordCount), target: { insect: insect.key } },
     ],
   };
 }

@@ -34,3 +34,12 @@ test('a hidden node whose partners do not fit is centred', () => {
 test('a visible node whose partners do not fit stays where it is', () => {
   expect(findRevealTransform(layout, { insect: layout.insects[1].key }, TOP, VIEWPORT)).toBeNull();
 });
+
+test('an edge that is taller than the viewport is panned to fill it', () => {
+  const { plant, insect } = layout.edges.findLast((edge) => edge.plant.name === '多い花');
+
+  const { y } = findRevealTransform(layout, { plant: plant.key, insect: insect.key }, TOP, VIEWPORT);
+
+  expect(y + plant.y).toBeLessThan(50);
+  expect(y + insect.y).toBeGreaterThan(VIEWPORT.height);
+});
