@@ -1,7 +1,8 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { createArchive, editManifest, readContents } from '../support/archives';
 import { repeatSeed, seedSurvey } from '../support/factories';
+import { pauseNextCall } from '../support/pauseNextCall';
 import { pressAndroidBack, pressButton, pressByRole, renderApp } from '../support/renderApp';
 
 const FOREIGN_FILE = { fileName: 'しゅくだい.pdf', bytes: new TextEncoder().encode('%PDF-1.7') };
@@ -19,15 +20,6 @@ async function renderPickedFiles(files) {
   await pressButton('ファイルをえらぶ');
   await screen.findByText(/^(読みこみ方|読みこめませんでした)$/);
   return app;
-}
-
-/** Makes the next `openReader` wait. Returns the function that lets it continue. */
-function pauseReading({ fileSystem }) {
-  const { openReader } = fileSystem;
-  let resume;
-  const paused = new Promise((resolve) => (resume = resolve));
-  jest.spyOn(fileSystem, 'openReader').mockImplementationOnce((uri) => paused.then(() => openReader(uri)));
-  return () => act(async () => resume());
 }
 
 function listPickedCopies({ fileSystem }) {
@@ -57,7 +49,7 @@ test('the preview shows the content before anything is written', async () => {
   ]);
 
   expect(screen.getByText('1ファイル・2件')).toBeOnTheScreen();
-  expect(screen.getByText(/調査：川原\s記録した人：3班/)).toBeOnTheScreen();
+  expect(screen.getByText(/調査：川原（2件）\s記録した人：3班/)).toBeOnTheScreen();
   expect((await readContents(runtime)).records).toEqual([]);
 });
 
@@ -150,7 +142,7 @@ test('a full disk is explained', async () => {
 test('cancelling the inspection deletes the picked copies', async () => {
   const { fakes } = await renderImport();
   fakes.filePicker.queueFiles([await createArchive([{}])]);
-  const resume = pauseReading(fakes);
+  const resume = pauseNextCall(fakes.fileSystem, 'openReader');
   await pressButton('ファイルをえらぶ');
 
   await pressButton('やめる');
@@ -162,7 +154,7 @@ test('cancelling the inspection deletes the picked copies', async () => {
 
 test('cancelling the import reports the remaining files', async () => {
   const { fakes } = await renderPickedFiles([await createArchive([{}])]);
-  const resume = pauseReading(fakes);
+  const resume = pauseNextCall(fakes.fileSystem, 'openReader');
   await pressButton('読みこむ');
 
   await pressButton('やめる');

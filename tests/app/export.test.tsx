@@ -1,8 +1,9 @@
-import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeFileSharing } from '../../dev/fakes/fakeFileSharing';
 import { parseCsv } from '../support/archives';
 import { seedObservation, seedSurvey } from '../support/factories';
+import { pauseNextCall } from '../support/pauseNextCall';
 import { pressButton, pressByRole, renderApp } from '../support/renderApp';
 import { renderSurvey } from '../support/renderSurvey';
 import { receiveSharedFile } from '../support/sharedFiles';
@@ -14,15 +15,6 @@ async function renderExport(seeds = [VISIT], options = {}) {
   await pressButton('書き出す');
   await screen.findByText('ファイルの種類');
   return app;
-}
-
-/** Makes the export wait when it opens its file. Returns the function that lets it continue. */
-function pauseWriting({ fileSystem }) {
-  const { openWriter } = fileSystem;
-  let resume;
-  const paused = new Promise((resolve) => (resume = resolve));
-  jest.spyOn(fileSystem, 'openWriter').mockImplementation((uri) => paused.then(() => openWriter(uri)));
-  return () => act(async () => resume());
 }
 
 test('the screen names the file and its record count', async () => {
@@ -117,7 +109,7 @@ test('Settings opens the screen on an archive of every survey', async () => {
 
 test('a double tap creates one file', async () => {
   const { fakes } = await renderExport();
-  const resume = pauseWriting(fakes);
+  const resume = pauseNextCall(fakes.fileSystem, 'openWriter');
   const button = screen.getByRole('button', { name: '書き出す' });
 
   await fireEventAsync.press(button);
@@ -130,7 +122,7 @@ test('a double tap creates one file', async () => {
 
 test('cancelling closes the progress dialog and shares nothing', async () => {
   const { fakes } = await renderExport();
-  const resume = pauseWriting(fakes);
+  const resume = pauseNextCall(fakes.fileSystem, 'openWriter');
   await pressButton('書き出す');
 
   await pressButton('やめる');

@@ -30,7 +30,7 @@ async function captureWithText(page, name, text) {
 }
 
 test('export formats', async ({ page }) => {
-  await openExport(page, 'みどり公園 5月', { sample: 'class', platform: 'android' });
+  await openExport(page, 'みどり公園 5月', { sample: 'class', os: 'android' });
   await captureScreen(page, 'export');
   await chooseOption(page, '花と虫の表');
   await captureWithText(page, 'export-matrix', /件は入りません/);
@@ -67,17 +67,17 @@ test('restoring a backup', async ({ page }) => {
   const { files } = await createClassArchives(1);
   await openPreview(page, { sample: 'class' });
   await pressButton(page, 'ファイルを読みこむ');
-  await captureWithText(page, 'import-intro', '写真つきファイルをえらぶ');
+  await captureWithText(page, 'archive-import-intro', '写真つきファイルをえらぶ');
   await chooseFiles(page, () => pressButton(page, 'ファイルをえらぶ'), [FOREIGN_FILE]);
-  await captureWithText(page, 'import-rejected', '読みこめませんでした');
+  await captureWithText(page, 'archive-import-rejected', '読みこめませんでした');
 
   await setPreviewParameters(page, { pause: 'reader' });
   await chooseFiles(page, () => pressButton(page, 'ファイルをえらぶ'), files);
-  await captureWithText(page, 'import-inspecting', '中身をたしかめています');
+  await captureWithText(page, 'archive-import-inspecting', '中身をたしかめています');
   await setPreviewParameters(page, { pause: '' });
-  await captureWithText(page, 'import-preview-restore', '読みこみ方');
+  await captureWithText(page, 'archive-import-preview-restore', '読みこみ方');
   await pressButton(page, '読みこむ');
-  await captureWithText(page, 'import-report-renamed', '読みこみました');
+  await captureWithText(page, 'archive-import-report-renamed', '読みこみました');
 });
 
 test("merging a class's files", async ({ page }) => {
@@ -87,18 +87,18 @@ test("merging a class's files", async ({ page }) => {
   await openPreview(page, { sample: 'class' });
   await pressButton(page, 'ファイルを読みこむ');
   await chooseFiles(page, () => pressButton(page, 'ファイルをえらぶ'), pickedFiles);
-  await captureWithText(page, 'import-preview-merge', '読みこみ方');
+  await captureWithText(page, 'archive-import-preview-merge', '読みこみ方');
   await pressButton(page, /^まとめる先/);
   await chooseOption(page, '学校の花だん');
-  await captureWithText(page, 'import-preview-files', /記録した人：2班/);
+  await captureWithText(page, 'archive-import-preview-files', /記録した人：2班/);
   await pressButton(page, '読みこむ');
-  await captureWithText(page, 'import-report-partial', '一部を読みこみました');
+  await captureWithText(page, 'archive-import-report-partial', '一部を読みこみました');
 
   await chooseFiles(page, () => pressButton(page, 'ほかのファイルをえらぶ'), [files[2]]);
   await setPreviewParameters(page, { pause: 'imageProcessor' });
   await pressButton(page, '読みこむ');
-  await captureWithText(page, 'import-progress', '読みこんでいます');
+  await captureWithText(page, 'archive-import-progress', '読みこんでいます');
   await pressButton(page, 'やめる');
   await setPreviewParameters(page, { pause: '' });
-  await captureWithText(page, 'import-report-cancelled', 'とちゅうでやめました');
+  await captureWithText(page, 'archive-import-report-cancelled', 'とちゅうでやめました');
 });

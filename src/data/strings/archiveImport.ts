@@ -21,7 +21,7 @@ export const IMPORT_STRINGS = {
   introBubble: 'みんなの記録を\nひとつにできるよ',
   introTitle: '写真つきファイルをえらぶ',
   introMessage:
-    'バックアップをもとにもどしたり、クラスのみんなの記録をまとめたりできます。ファイルは一度にいくつでもえらべます。',
+    'バックアップをもどしたり、\nみんなの記録をまとめたりできます。\n一度にいくつでもえらべます。',
   pickFiles: 'ファイルをえらぶ',
   pickAgain: 'えらびなおす',
   pickMore: 'ほかのファイルをえらぶ',
@@ -31,9 +31,9 @@ export const IMPORT_STRINGS = {
 
   modeLabel: '読みこみ方',
   restore: '調査ごとにもどす',
-  restoreDescription: 'バックアップをもどすときに。消した記録ももどります',
+  restoreDescription: 'バックアップをもどすときに\n消した記録も、もどります',
   merge: 'ひとつの調査にまとめる',
-  mergeDescription: 'みんなの記録を集めるときに。消した記録はもどりません',
+  mergeDescription: 'みんなの記録を集めるときに\n消した記録は、もどりません',
   mergeTarget: 'まとめる先',
   mergeTargetPlaceholder: 'えらんでください',
   mergeRuleNote: '同じ記録が2つになることはありません。この端末で直した記録は、そのままのこります。',
@@ -49,7 +49,7 @@ export const IMPORT_STRINGS = {
   added: 'ふえた記録',
   updated: '新しくなった記録',
   skipped: 'とばした記録',
-  skippedDescription: 'もう入っている、またはこの端末で直したり消したりした記録',
+  skippedNote: 'もう入っている記録と、この端末で直したり消したりした記録は、とばしました。',
   failed: '読みこめなかったファイル',
   openSurvey: '調査をひらく',
   openSurveyList: '調査の一覧を見る',
@@ -57,9 +57,9 @@ export const IMPORT_STRINGS = {
   formatTotals: (fileCount: number, recordCount: number): string => `${fileCount}ファイル・${recordCount}件`,
   formatNames: (shownNames: readonly string[], otherCount: number): string =>
     shownNames.join('、') + (otherCount > 0 ? ` ほか${otherCount}` : ''),
-  formatSurveys: (names: string): string => `調査：${names}`,
+  formatSurveys: (names: string, recordCount: number): string => `調査：${names}（${recordCount}件）`,
   formatObservers: (names: string): string => `記録した人：${names}`,
-  formatExportedAt: (dateTime: string): string => `${dateTime} に書き出し`,
+  formatExportedAt: (dateTime: string): string => `作成：${dateTime}`,
   formatRenamed: (archivedName: string, name: string): string =>
     `「${archivedName}」と同じ名前の調査があったので、「${name}」にしました。`,
   formatRenamedCount: (surveyCount: number): string =>

@@ -13,15 +13,15 @@ export const EXPORT_STRINGS = {
   noCompleteRecords: '花と虫の両方がそろった記録がありません。名前を入れるか、虫の分け方をかえてください。',
   matrixFileSuffix: '花と虫の表',
   darwinCoreFileSuffix: 'DarwinCore',
-  formatFileNote: (recordCount: number): string => `${recordCount}件・送り先は次の画面で自分でえらびます`,
+  formatFileNote: (recordCount: number): string => `${recordCount}件・送り先は次の画面でえらびます`,
   formatExcludedNote: (recordCount: number): string => `名前がそろっていない${recordCount}件は入りません`,
   formatArchiveTooLarge: (maxRecordCount: number, maxSurveyCount: number): string =>
     `1つのファイルに入れられるのは、記録${maxRecordCount}件、調査${maxSurveyCount}件までです。調査を分けて書き出してください。`,
 } as const;
 
 export const EXPORT_FORMAT_STRINGS = {
-  records: { label: '記録の表（CSV）', description: 'Excel やスプレッドシートでひらく' },
-  archive: { label: '写真つきファイル', description: 'バックアップや、先生にわたすときに' },
+  records: { label: '記録の表（CSV）', description: 'Excel などでひらく' },
+  archive: { label: '写真つきファイル', description: 'バックアップや、先生への提出に' },
   matrix: { label: '花と虫の表（CSV）', description: 'R などでつながりを分析する' },
-  darwinCore: { label: 'Darwin Core', description: '研究用のデータベースに登録する' },
+  darwinCore: { label: 'Darwin Core', description: '研究用のデータベースむけ' },
 } as const;

@@ -4,7 +4,7 @@ export const FILE_EXPORT_STRINGS = {
   share: 'ほかのアプリに送る',
   shareDescription: '送り先は次の画面でえらびます',
   saveToDirectory: 'フォルダに保存する',
-  saveToDirectoryDescription: 'この端末や SD カードに保存します',
+  saveToDirectoryDescription: 'この端末や SD カードへ',
   saving: '保存しています',
   saved: 'フォルダに保存しました',
 } as const;

@@ -8,6 +8,7 @@ import {
   WEATHERS,
 } from '../../../types/models';
 import { MAX_LATITUDE, MAX_LONGITUDE } from '../location';
+import { toSurveyNameKey } from '../names';
 import { memoSchema, nameSchema, observerNameSchema, surveyNameSchema } from '../textSchemas';
 import { ArchiveError } from './archiveError';
 import {
@@ -86,7 +87,11 @@ const manifestSchema = headerSchema.extend({
   pageCount: z.int().nonnegative(),
   surveys: z
     .array(surveySchema)
-    .refine((surveys) => areDistinct(surveys.map(({ id }) => id)), 'survey ids must be distinct'),
+    .refine((surveys) => areDistinct(surveys.map(({ id }) => id)), 'survey ids must be distinct')
+    .refine(
+      (surveys) => areDistinct(surveys.map(({ name }) => toSurveyNameKey(name))),
+      'survey names must be distinct',
+    ),
 });
 
 export type ArchiveRecord = z.infer<typeof recordSchema>;
@@ -109,10 +114,6 @@ function parseValue<Output>(schema: z.ZodType<Output>, value: unknown): Output {
   return result.data;
 }
 
-export function countManifestRecords(manifest: ArchiveManifest): number {
-  return manifest.surveys.reduce((count, survey) => count + survey.recordCount, 0);
-}
-
 export function parseManifest(bytes: Uint8Array): ArchiveManifest {
   const json = decodeJson(bytes);
   const header = headerSchema.safeParse(json).data;
@@ -127,7 +128,7 @@ export function parseManifest(bytes: Uint8Array): ArchiveManifest {
   }
   const manifest = parseValue(manifestSchema, json);
   const { surveys, pageCount } = manifest;
-  const recordCount = countManifestRecords(manifest);
+  const recordCount = surveys.reduce((count, survey) => count + survey.recordCount, 0);
   if (
     surveys.length > MAX_ARCHIVE_SURVEYS ||
     recordCount > MAX_ARCHIVE_RECORDS ||

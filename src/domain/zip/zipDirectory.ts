@@ -16,6 +16,10 @@ const END_RECORD = { signature: 0x06054b50, length: 22 };
 const ZIP64_END_RECORD = { signature: 0x06064b50, length: 56 };
 const ZIP64_LOCATOR = { signature: 0x07064b50, length: 20 };
 
+// Compression methods.
+export const STORED = 0;
+export const DEFLATED = 8;
+
 const MAX_COMMENT_BYTES = 0xffff;
 const ZIP64_EXTRA_ID = 1;
 const ZIP64_PLACEHOLDER = 0xffffffff;
@@ -26,6 +30,7 @@ export interface ZipEntry {
   name: string;
   isEncrypted: boolean;
   compressionMethod: number;
+  /** Signed, as crc-32 returns it. */
   crc: number;
   compressedBytes: number;
   sizeBytes: number;
@@ -127,7 +132,7 @@ function parseEntries(view: DataView, entryCount: number): ZipEntry[] {
       name: strFromU8(nameBytes, true).replaceAll('\\', '/'),
       isEncrypted: (view.getUint16(offset + 8, true) & ENCRYPTED_FLAG) !== 0,
       compressionMethod: view.getUint16(offset + 10, true),
-      crc: view.getUint32(offset + 16, true),
+      crc: view.getInt32(offset + 16, true),
       compressedBytes: view.getUint32(offset + 20, true),
       sizeBytes: view.getUint32(offset + 24, true),
       headerOffset: view.getUint32(offset + 42, true),

@@ -1,22 +1,20 @@
-import { Inflate, ZipPassThrough } from 'fflate';
+import { buf as computeCrc } from 'crc-32';
+import { Inflate } from 'fflate';
 
 import type { FileReader } from '../../../types/services';
 import { ArchiveError } from '../archive/archiveError';
-import { assertSignature, LOCAL_HEADER, readRange, readView, type ZipEntry } from './zipDirectory';
-
-const STORED = 0;
-const DEFLATED = 8;
+import {
+  assertSignature,
+  DEFLATED,
+  LOCAL_HEADER,
+  readRange,
+  readView,
+  STORED,
+  type ZipEntry,
+} from './zipDirectory';
 
 /** DEFLATE expands at most about 1,000 times, so one chunk yields at most 16 MiB before the size is checked. */
 const INFLATE_CHUNK_BYTES = 16 * 1024;
-
-/** fflate exposes its CRC-32 only as the checksum of an entry. */
-function computeCrc(bytes: Uint8Array): number {
-  const entry = new ZipPassThrough('');
-  entry.ondata = () => undefined;
-  entry.push(bytes, true);
-  return entry.crc >>> 0;
-}
 
 function inflateEntry(entry: ZipEntry, compressed: Uint8Array): Uint8Array {
   const bytes = new Uint8Array(entry.sizeBytes);

@@ -1,4 +1,7 @@
-import { Zip, ZipPassThrough } from 'fflate';
+import { buf as computeCrc } from 'crc-32';
+import { Zip, type ZipInputFile } from 'fflate';
+
+import { STORED } from './zipDirectory';
 
 export type WriteChunk = (chunk: Uint8Array) => Promise<void>;
 
@@ -31,13 +34,16 @@ export function createZipWriter(write: WriteChunk): ZipWriter {
   }
 
   const addStream: ZipWriter['addStream'] = async (name, produce) => {
-    const entry = new ZipPassThrough(name);
+    // ZipPassThrough does the same, but its checksum takes nearly twice as long without a JIT.
+    const entry: ZipInputFile = { filename: name, compression: STORED, size: 0, crc: 0 };
     zip.add(entry);
     await produce((chunk) => {
-      entry.push(chunk);
+      entry.size += chunk.length;
+      entry.crc = computeCrc(chunk, entry.crc);
+      entry.ondata?.(null, chunk as Uint8Array<ArrayBuffer>, false);
       return flushChunks();
     });
-    entry.push(new Uint8Array(0), true);
+    entry.ondata?.(null, new Uint8Array(0), true);
     await flushChunks();
   };
 

@@ -7,7 +7,6 @@ import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import { SectionLabel } from '../../components/SectionLabel';
 import { IMPORT_STRINGS } from '../../data/strings/archiveImport';
-import { COMMON_STRINGS } from '../../data/strings/common';
 import { formatFullDateTime, toZonedTime } from '../../domain/dateTime';
 import { useAppServices } from '../../hooks/useAppRuntime';
 import type { FailedFile, InspectedArchive } from '../../operations/archive/inspectArchives';
@@ -18,9 +17,9 @@ function formatNames(names: readonly string[]): string {
   return IMPORT_STRINGS.formatNames(names.slice(0, MAX_SHOWN_NAMES), names.length - MAX_SHOWN_NAMES);
 }
 
-function describeArchive({ manifest, observerNames }: InspectedArchive, clock: Clock): string {
+function describeArchive({ manifest, photoSizes, observerNames }: InspectedArchive, clock: Clock): string {
   const lines = [
-    IMPORT_STRINGS.formatSurveys(formatNames(manifest.surveys.map((survey) => survey.name))),
+    IMPORT_STRINGS.formatSurveys(formatNames(manifest.surveys.map((survey) => survey.name)), photoSizes.size),
     observerNames.length > 0 && IMPORT_STRINGS.formatObservers(formatNames(observerNames)),
     IMPORT_STRINGS.formatExportedAt(formatFullDateTime(toZonedTime(new Date(manifest.createdAt), clock))),
     !manifest.includesLocation && IMPORT_STRINGS.withoutLocation,
@@ -42,7 +41,6 @@ export function ArchiveList({ archives }: { archives: readonly InspectedArchive[
             icon="archive-outline"
             label={archive.file.fileName}
             description={describeArchive(archive, clock)}
-            value={COMMON_STRINGS.formatCount(archive.photoSizes.size)}
           />
         ))}
       </RowGroup>

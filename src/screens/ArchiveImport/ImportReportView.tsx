@@ -48,7 +48,6 @@ export function ImportReportView({ report }: { report: ImportReport }): ReactEle
         <ListRow
           icon="play-skip-forward-outline"
           label={IMPORT_STRINGS.skipped}
-          description={report.skippedCount > 0 ? IMPORT_STRINGS.skippedDescription : undefined}
           value={COMMON_STRINGS.formatCount(report.skippedCount)}
         />
         <ListRow
@@ -58,6 +57,8 @@ export function ImportReportView({ report }: { report: ImportReport }): ReactEle
           isDestructive={report.failedFiles.length > 0}
         />
       </RowGroup>
+      <FailedFileList files={report.failedFiles} />
+      {report.skippedCount > 0 && <Banner tone="info" message={IMPORT_STRINGS.skippedNote} />}
       {firstRenamed && (
         <Banner
           tone="info"
@@ -68,7 +69,6 @@ export function ImportReportView({ report }: { report: ImportReport }): ReactEle
           }
         />
       )}
-      <FailedFileList files={report.failedFiles} />
     </>
   );
 }

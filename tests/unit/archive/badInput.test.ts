@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { strToU8, unzipSync, zipSync } from 'fflate';
 import sharp from 'sharp';
 
@@ -76,6 +76,12 @@ test.each([
   ['malformed JSON', 'invalidData', setEntry('data/records-1.json', strToU8('[{'))],
   ['a record count that differs', 'invalidData', setSurvey({ recordCount: 3 })],
   ['an empty survey name', 'invalidData', setSurvey({ name: ' ' })],
+  [
+    'a repeated survey name',
+    'invalidData',
+    (file) =>
+      editManifest(file, ({ surveys }) => surveys.push({ ...surveys[0], id: 'other', recordCount: 0 })),
+  ],
   ['a path as an id', 'invalidData', setRecord({ id: '../a' })],
   ['a repeated id', 'invalidData', setRecord({ id: 'b' })],
   ['an unknown survey', 'invalidData', setRecord({ surveyId: 'unknown' })],
