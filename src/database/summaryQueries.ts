@@ -1,9 +1,8 @@
 import type { NameField } from '../../types/models';
 import type { SqlConnection } from '../../types/services';
+import { getLocalDate } from '../domain/dateTime';
 import { findGroupKey } from '../domain/names';
-import type { DayCount, HourCount, NameCount, SurveySummary } from '../domain/summary/surveySummary';
-import { LOCAL_DATE_EXPRESSION } from './filterClause';
-import { getFirstRow } from './getFirstRow';
+import type { NameCount, SurveySummary } from '../domain/summary/surveySummary';
 import { getPreferredSpellings } from './nameQueries';
 import { KEY_COLUMNS } from './observationColumns';
 import { countTotals } from './totalsQueries';
@@ -18,29 +17,33 @@ async function countByName(sql: SqlConnection, surveyId: string, field: NameFiel
   return rows.map((row) => ({ ...row, name: spellings.get(row.key) ?? row.key }));
 }
 
-function countByHour(sql: SqlConnection, surveyId: string): Promise<HourCount[]> {
-  return sql.getAll<HourCount>(
-    `SELECT CAST(substr(observed_at, 12, 2) AS INTEGER) AS hour, count(*) AS recordCount
-     FROM observations WHERE survey_id = ? GROUP BY hour ORDER BY hour`,
-    [surveyId],
-  );
-}
+type TimeCounts = Pick<SurveySummary, 'hours' | 'days' | 'unconfirmedTimeCount'>;
 
-function countByDay(sql: SqlConnection, surveyId: string): Promise<DayCount[]> {
-  return sql.getAll<DayCount>(
-    `SELECT ${LOCAL_DATE_EXPRESSION} AS date, count(*) AS recordCount
-     FROM observations WHERE survey_id = ? GROUP BY date ORDER BY date`,
+/** Scans the records once, into a row per local date and hour, from which the three results are summed. */
+async function countByTime(sql: SqlConnection, surveyId: string): Promise<TimeCounts> {
+  const rows = await sql.getAll<{ dateHour: string; recordCount: number; unconfirmedCount: number }>(
+    `SELECT substr(observed_at, 1, 13) AS dateHour, count(*) AS recordCount,
+            sum(time_source = 'manual-needed') AS unconfirmedCount
+     FROM observations WHERE survey_id = ? GROUP BY dateHour ORDER BY dateHour`,
     [surveyId],
   );
-}
-
-async function countUnconfirmedTimes(sql: SqlConnection, surveyId: string): Promise<number> {
-  const row = await getFirstRow<{ count: number }>(
-    sql,
-    "SELECT count(*) AS count FROM observations WHERE survey_id = ? AND time_source = 'manual-needed'",
-    [surveyId],
-  );
-  return row?.count ?? 0;
+  const hourCounts = new Map<number, number>();
+  const dayCounts = new Map<string, number>();
+  let unconfirmedTimeCount = 0;
+  for (const { dateHour, recordCount, unconfirmedCount } of rows) {
+    const hour = Number(dateHour.slice(-2));
+    const date = getLocalDate(dateHour);
+    hourCounts.set(hour, (hourCounts.get(hour) ?? 0) + recordCount);
+    dayCounts.set(date, (dayCounts.get(date) ?? 0) + recordCount);
+    unconfirmedTimeCount += unconfirmedCount;
+  }
+  return {
+    hours: Array.from(hourCounts, ([hour, recordCount]) => ({ hour, recordCount })).sort(
+      (a, b) => a.hour - b.hour,
+    ),
+    days: Array.from(dayCounts, ([date, recordCount]) => ({ date, recordCount })),
+    unconfirmedTimeCount,
+  };
 }
 
 export async function loadSummary(sql: SqlConnection, surveyId: string): Promise<SurveySummary> {
@@ -49,8 +52,6 @@ export async function loadSummary(sql: SqlConnection, surveyId: string): Promise
     totals: await countTotals(sql, surveyId),
     groups: groups.map((group) => ({ ...group, groupKey: findGroupKey(group.name) })),
     flowers: await countByName(sql, surveyId, 'flowerName'),
-    hours: await countByHour(sql, surveyId),
-    days: await countByDay(sql, surveyId),
-    unconfirmedTimeCount: await countUnconfirmedTimes(sql, surveyId),
+    ...(await countByTime(sql, surveyId)),
   };
 }

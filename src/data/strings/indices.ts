@@ -1,6 +1,6 @@
 export const INDEX_STRINGS = {
   title: 'くわしい数字',
-  description: '研究でも使われる、つながりの数字',
+  description: '研究でも使われる数字',
   undefinedValue: 'もっと記録が必要です',
   formatBasis: (recordCount: number, plantCount: number, insectCount: number): string =>
     `記録${recordCount}件（花${plantCount}種類・虫${insectCount}種類）から計算しました。記録が少ないうちは、数字が大きくかわります。`,

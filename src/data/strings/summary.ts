@@ -1,7 +1,7 @@
 export const SUMMARY_STRINGS = {
   title: 'まとめ',
   emptyTitle: 'まだ記録がありません',
-  emptyMessage: '花にきた虫を記録すると、グラフやレポートができます。',
+  emptyMessage: '花にきた虫を記録すると、\nグラフやレポートができます。',
   emptyBubble: 'どんな虫がくるかな？',
   groupsTitle: 'どのなかまが多い？',
   flowersTitle: 'どの花によくきた？',
@@ -20,6 +20,7 @@ export const SUMMARY_STRINGS = {
   formatNoEdges: (fieldLabel: string): string =>
     `花の名前と${fieldLabel}が両方ある記録をふやすと、ここに結果が出ます。`,
   formatHour: (hour: number): string => `${hour}時台`,
+  formatHourLabel: (hour: number): string => `${hour}時`,
   formatYear: (year: string): string => `${year}年`,
   formatMonth: (month: number): string => `${month}月`,
   formatPeak: (description: string, count: number): string => `いちばん多いのは${description}（${count}回）`,

@@ -11,16 +11,22 @@ export interface ChartColumn {
   count: number;
 }
 
+/** More hour columns are too narrow for a unit on a small phone. */
+const MAX_HOUR_COUNT_WITH_UNIT = 7;
+
 const YEAR_LENGTH = 'YYYY'.length;
 const MONTH_LENGTH = 'YYYY-MM'.length;
 
 /** Returns a column for every hour from the first to the last of `hours`, including those without records. */
 export function buildHourColumns(hours: readonly HourCount[]): ChartColumn[] {
   const counts = new Map(hours.map(({ hour, recordCount }) => [hour, recordCount]));
+  const firstHour = Math.min(...counts.keys());
+  const lastHour = Math.max(...counts.keys());
+  const hasUnit = lastHour - firstHour < MAX_HOUR_COUNT_WITH_UNIT;
   const columns: ChartColumn[] = [];
-  for (let hour = Math.min(...counts.keys()); hour <= Math.max(...counts.keys()); hour += 1) {
+  for (let hour = firstHour; hour <= lastHour; hour += 1) {
     columns.push({
-      labelLines: [String(hour)],
+      labelLines: [hasUnit ? SUMMARY_STRINGS.formatHourLabel(hour) : String(hour)],
       description: SUMMARY_STRINGS.formatHour(hour),
       count: counts.get(hour) ?? 0,
     });

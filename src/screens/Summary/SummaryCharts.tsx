@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { COLORS } from '../../../constants/colors';
 import type { NameField } from '../../../types/models';
@@ -33,7 +33,11 @@ interface SummaryChartsProps {
   summary: SurveySummary;
 }
 
-export function SummaryCharts({ surveyId, summary }: SummaryChartsProps): ReactElement {
+/** Memoised, because the screen renders again at each step of a report's progress. */
+export const SummaryCharts = memo(function SummaryCharts({
+  surveyId,
+  summary,
+}: SummaryChartsProps): ReactElement {
   const navigation = useNavigation();
   const notes = buildChartNotes(summary);
 
@@ -61,4 +65,4 @@ export function SummaryCharts({ surveyId, summary }: SummaryChartsProps): ReactE
       </ChartCard>
     </>
   );
-}
+});

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { computeIndices } from '../../../src/domain/indices/computeIndices';
 import { buildMatrixNetwork } from '../../support/buildMatrixNetwork';
