@@ -67,9 +67,11 @@ export function OffscreenPlantLinks({
               style={[styles.link, position]}
             >
               <Icon name={icon} size={ICON_SIZES.small} />
-              <AppText variant="small" color={COLORS.primary} numberOfLines={2} isCompact style={styles.name}>
-                {plant.name}
-              </AppText>
+              <View style={styles.name}>
+                <AppText variant="small" color={COLORS.primary} numberOfLines={2} isCompact>
+                  {plant.name}
+                </AppText>
+              </View>
             </Touchable>
           )
         );
