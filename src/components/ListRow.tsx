@@ -104,7 +104,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
   },
   labels: { flexGrow: 1, flexShrink: 1 },
-  value: { maxWidth: '64%' },
+  value: { flexShrink: 0, maxWidth: '64%' },
   track: { width: 52, padding: SPACING.xxs, borderRadius: RADII.pill, backgroundColor: COLORS.strongOutline },
   activeTrack: { alignItems: 'flex-end', backgroundColor: COLORS.primary },
   thumb: { width: 28, height: 28, borderRadius: RADII.pill, backgroundColor: COLORS.surface },

@@ -29,7 +29,7 @@ function renderToast(message: string | undefined, icon: IconName, backgroundColo
 }
 
 const TOAST_CONFIG: ToastConfig = {
-  success: ({ text1 }) => renderToast(text1, 'checkmark-circle', COLORS.textPrimary),
+  success: ({ text1 }) => renderToast(text1, 'checkmark-circle', COLORS.primary),
   error: ({ text1 }) => renderToast(text1, 'alert-circle', COLORS.error),
 };
 

@@ -8,7 +8,3 @@ export function buildPhotoPath(fileId: string): string {
 export function getThumbnailPath(photoPath: string): string {
   return photoPath.replace(/\.jpg$/, '.thumb.jpg');
 }
-
-export function getPhotoFileName(photoPath: string): string {
-  return photoPath.slice(photoPath.lastIndexOf('/') + 1);
-}

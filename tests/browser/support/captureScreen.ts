@@ -21,7 +21,9 @@ function listSelectedViewports() {
 
 async function waitForLayout(page: Page): Promise<void> {
   await page.waitForTimeout(LAYOUT_DELAY_MS);
-  await page.waitForFunction(() => Array.from(document.images).every((image) => image.complete));
+  await page.waitForFunction(() =>
+    Array.from(document.images).every((image) => image.complete || !image.checkVisibility()),
+  );
 }
 
 /**
