@@ -65,6 +65,8 @@ export interface ObservationFilter {
   searchText?: string;
   /** Matches records in which `flowerName` or this field is empty. */
   incompleteField?: InsectField;
+  /** Matches records in which neither `flowerName` nor this field is empty. */
+  completeField?: InsectField;
   /** Name keys, as returned by `toNameKey`. */
   nameKeys?: Partial<Record<NameField, string>>;
   /** Inclusive bounds on the recorded local date, as `YYYY-MM-DD`. */

@@ -36,6 +36,9 @@ export function buildFilterClause(surveyId: string | null, filter: ObservationFi
   if (filter.incompleteField) {
     addCondition(`(flower_name_key = '' OR ${KEY_COLUMNS[filter.incompleteField]} = '')`);
   }
+  if (filter.completeField) {
+    addCondition(`flower_name_key > '' AND ${KEY_COLUMNS[filter.completeField]} > ''`);
+  }
   for (const [field, key] of Object.entries(filter.nameKeys ?? {})) {
     addCondition(`${KEY_COLUMNS[field as NameField]} = ?`, key);
   }

@@ -6,6 +6,9 @@ import { createDatabase, type Database } from './database';
 import { getFirstRow } from './getFirstRow';
 import { MIGRATIONS } from './migrations';
 
+/** An upper limit. With the default of 2 MiB, operations on a large survey read the same index pages repeatedly. */
+const PAGE_CACHE_KIB = 32 * 1024;
+
 async function getSchemaVersion(sql: SqlConnection): Promise<number> {
   const row = await getFirstRow<{ user_version: number }>(sql, 'PRAGMA user_version');
   return row?.user_version ?? 0;
@@ -44,7 +47,7 @@ export async function openDatabase(connection: SqlConnection): Promise<Database>
   if (schemaVersion > 0) {
     await assertSurveysIntact(connection);
   }
-  await connection.execute('PRAGMA foreign_keys = ON');
+  await connection.execute(`PRAGMA foreign_keys = ON; PRAGMA cache_size = -${PAGE_CACHE_KIB}`);
   const database = createDatabase(connection);
   if (schemaVersion < MIGRATIONS.length) {
     await database.transact((sql) => migrateSchema(sql, schemaVersion));

@@ -118,6 +118,16 @@ describe('selection', () => {
     expect(screen.queryByRole('button', { name: /ハナアブ/ })).toBeNull();
   });
 
+  test("a node's record list omits the records that its count omits", async () => {
+    await openNetwork([BEE_VISIT, { flowerName: 'タンポポ' }]);
+    await drawDiagram();
+    await tapLabel('タンポポ');
+
+    await pressButton('記録を見る');
+
+    expect(await screen.findAllByRole('button', { name: /、タンポポ、/ })).toHaveLength(1);
+  });
+
   test.each([
     ['a tap on the background', () => tapDiagram({ x: VIEWPORT.width / 2, y: 1 })],
     ['a second tap on the node', () => tapLabel('タンポポ')],

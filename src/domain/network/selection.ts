@@ -59,7 +59,7 @@ export function findSelectionDetails(
   return partner ? { plant: details.node, insect: partner.node, weight: partner.weight } : null;
 }
 
-/** Narrows `filter` to the records with the selected names. */
+/** Narrows `filter` to the records that the selected node or edge counts. */
 export function toRecordFilter(
   { plant, insect }: Selection,
   insectField: InsectField,
@@ -67,6 +67,7 @@ export function toRecordFilter(
 ): ObservationFilter {
   return {
     ...filter,
+    completeField: insectField,
     nameKeys: { ...(plant && { flowerName: plant }), ...(insect && { [insectField]: insect }) },
   };
 }

@@ -3,7 +3,7 @@ import { pressButton } from '../../support/renderApp';
 import { renderSurvey } from '../../support/renderSurvey';
 import { receiveSharedFile } from '../../support/sharedFiles';
 
-test('10: the exported CSV has readable Japanese and the memo intact in one cell', async () => {
+test('10. the exported CSV has readable Japanese and the memo intact in one cell', async () => {
   const memo = '黄色,"大きい"';
   const { fakes } = await renderSurvey([{ flowerName: 'タンポポ', memo }]);
 

@@ -9,7 +9,7 @@ async function submitNewSurvey(name) {
   await pressButton('つくる');
 }
 
-test('1: a new survey appears on the list with 0 records', async () => {
+test('1. a new survey appears on the list with 0 records', async () => {
   await renderApp();
 
   await submitNewSurvey('Park May');
@@ -17,7 +17,7 @@ test('1: a new survey appears on the list with 0 records', async () => {
   expect(await screen.findByRole('button', { name: /^Park May、0件/ })).toBeOnTheScreen();
 });
 
-test('2: a name that differs only in letter case is reported as taken', async () => {
+test('2. a name that differs only in letter case is reported as taken', async () => {
   await renderApp({ seed: (runtime) => seedSurvey(runtime, 'Park May') });
 
   await submitNewSurvey('park may');
@@ -25,7 +25,7 @@ test('2: a name that differs only in letter case is reported as taken', async ()
   expect(await screen.findByText(/この名前はもう使われています/)).toBeOnTheScreen();
 });
 
-test('11: deleting a survey removes it, both records and both photos', async () => {
+test('11. deleting a survey removes it, both records and both photos', async () => {
   const { fakes } = await renderApp({
     async seed(runtime) {
       const survey = await seedSurvey(runtime, 'Park May');
