@@ -3,13 +3,19 @@ import type { SqlConnection } from '../../types/services';
 import { getFirstRow } from './getFirstRow';
 
 interface DraftRow {
+  surveyId: string;
   contentJson: string;
 }
 
-const SELECT_DRAFTS = 'SELECT content_json AS contentJson FROM drafts';
+const SELECT_DRAFTS = 'SELECT survey_id AS surveyId, content_json AS contentJson FROM drafts';
 
 function parseDraftRow(row: DraftRow | null): Draft | null {
-  return row && JSON.parse(row.contentJson);
+  if (row === null) {
+    return null;
+  }
+  const draft: Draft = JSON.parse(row.contentJson);
+  // A move updates the column, not the JSON.
+  return { ...draft, observation: { ...draft.observation, surveyId: row.surveyId } };
 }
 
 /** A draft has the id of its record. */

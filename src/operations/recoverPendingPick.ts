@@ -13,7 +13,6 @@ export async function recoverPendingPick(runtime: AppRuntime): Promise<void> {
     const photo = await runtime.services.photoPicker.getPendingPhoto();
     if (photo !== null) {
       await importPhoto(runtime, { source: 'library', ...photo }, target);
-      runtime.changeEvents.emit({ surveyIds: [], observationIds: [] });
     }
   } catch {
     // Nothing is lost: the original is still in the photo library.

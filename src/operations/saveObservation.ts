@@ -2,7 +2,7 @@ import type { Draft, RecordEdits } from '../../types/capture';
 import type { Observation, ObservationChanges } from '../../types/models';
 import type { SqlConnection } from '../../types/services';
 import { deleteDraftRow } from '../database/draftRepository';
-import { insertObservation, updateObservationRows } from '../database/observationRepository';
+import { insertObservation, markObservationsEdited } from '../database/observationRepository';
 import { replaceSuggestions } from '../database/suggestionRepository';
 import { updateSurveyActivity } from '../database/surveyRepository';
 import { getObservationChanges, hasNewSuggestions } from '../domain/recordEdits';
@@ -34,7 +34,7 @@ async function updateSavedRecord(
   const { id } = draft.observation;
   if (hasNewSuggestions(draft)) {
     await replaceSuggestions(sql, id, draft.edits.suggestions ?? []);
-    await updateObservationRows(sql, [id], { updatedAt: timestamp });
+    await markObservationsEdited(sql, [id], timestamp);
   } else if (Object.keys(changes).length === 0) {
     return null;
   }

@@ -3,8 +3,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { MAX_CONTENT_WIDTH, RADII, SCREEN_MARGIN } from '../../../constants/spacing';
+import type { Size } from '../../../types/services';
 import { layoutStyles } from '../../components/layoutStyles';
-import { clamp } from '../../domain/panZoom';
 import { applyPickerDate, toPickerDate } from '../../domain/pickerDate';
 import { useAppServices } from '../../hooks/useAppRuntime';
 import { EditorBanners } from './EditorBanners';
@@ -17,12 +17,20 @@ import type { RecordForm } from './useRecordForm';
 /** At this height for its width, a cropped portrait photo still shows all of the camera's framing guide. */
 const PHOTO_HEIGHT_RATIO = 2 / 3;
 const MIN_PHOTO_HEIGHT = 120;
+const BANNER_HEIGHT = 52;
 
 /** The window height that the bars, banners and chips need. The photo gets at most the rest. */
 const RESERVED_HEIGHT = 420;
 
 /** The space between the caret and the keyboard: the footer and one row of completions. */
 const KEYBOARD_CLEARANCE = 150;
+
+/** The time banner takes its height from the photo, so that the flower name stays visible below two banners. */
+function getPhotoHeight(windowSize: Size, hasTimeBanner: boolean): number {
+  const idealHeight = Math.min(windowSize.width, MAX_CONTENT_WIDTH) * PHOTO_HEIGHT_RATIO;
+  const height = Math.min(idealHeight, windowSize.height - RESERVED_HEIGHT);
+  return Math.max(MIN_PHOTO_HEIGHT, hasTimeBanner ? height - BANNER_HEIGHT : height);
+}
 
 interface EditorBodyProps {
   form: RecordForm;
@@ -45,8 +53,7 @@ export function EditorBody({ form, fieldScroll, isLocating }: EditorBodyProps): 
     setIsPickingTime(false);
   }
 
-  const columnWidth = Math.min(width, MAX_CONTENT_WIDTH);
-  const photoHeight = clamp(height - RESERVED_HEIGHT, MIN_PHOTO_HEIGHT, columnWidth * PHOTO_HEIGHT_RATIO);
+  const photoHeight = getPhotoHeight({ width, height }, form.values.timeSource === 'manual-needed');
   const stackedStyle = [{ height: photoHeight }, width > MAX_CONTENT_WIDTH && styles.insetPhoto];
   const photo = (
     <EditorPhoto

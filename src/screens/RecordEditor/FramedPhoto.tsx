@@ -69,14 +69,15 @@ export function FramedPhoto({ uri, ref }: { uri: string; ref: Ref<FramedPhotoHan
       }
     });
 
+  // Touches around the frame count too. iOS takes the margins from the view, and Android from each gesture.
+  const hitSlop = { top: marginY, bottom: marginY, left: marginX, right: marginX };
+  const gesture = Gesture.Race(panZoom.gesture, doubleTap);
+  gesture.toGestureArray().forEach((member) => member.hitSlop(hitSlop));
+
   return (
     <View onLayout={measureStage} style={styles.stage}>
-      <GestureDetector gesture={Gesture.Race(panZoom.gesture, doubleTap)}>
-        <View
-          collapsable={false}
-          hitSlop={{ top: marginY, bottom: marginY, left: marginX, right: marginX }}
-          style={[styles.frame, frameSize]}
-        >
+      <GestureDetector gesture={gesture}>
+        <View collapsable={false} hitSlop={hitSlop} style={[styles.frame, frameSize]}>
           <Animated.View style={panZoom.contentStyle}>
             <Image
               testID="framed-photo"
@@ -84,6 +85,7 @@ export function FramedPhoto({ uri, ref }: { uri: string; ref: Ref<FramedPhotoHan
               accessible
               accessibilityLabel={PHOTO_VIEWER_STRINGS.photo}
               allowDownscaling={false}
+              draggable={false}
               cachePolicy="memory"
               style={StyleSheet.absoluteFill}
               onLoad={({ source: { width, height } }) => setPhotoSize({ width, height })}

@@ -1,7 +1,6 @@
 import { BEE_SUGGESTIONS } from '../../../dev/fakes/fakeClassifier';
 import { findLatestDraft } from '../../../src/database/draftRepository';
 import { StorageFullError } from '../../../src/domain/errors';
-import { cleanUpEarlierLaunches } from '../../../src/operations/cleanUpEarlierLaunches';
 import { importPhoto } from '../../../src/operations/importPhoto';
 import { pickLibraryPhoto } from '../../../src/operations/pickLibraryPhoto';
 import { recoverPendingPick } from '../../../src/operations/recoverPendingPick';
@@ -58,7 +57,7 @@ describe('importPhoto', () => {
   test('keeps the photo through the cleanup of the next launch', async () => {
     await importLibraryPhoto();
 
-    await cleanUpEarlierLaunches(await restartRuntime(runtime));
+    await restartRuntime(runtime);
 
     expect(runtime.fakes.fileSystem.listDocumentPaths()).toHaveLength(2);
   });

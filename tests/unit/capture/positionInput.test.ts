@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { NO_LOCATION, toObservationLocation } from '../../../src/domain/location';
 import { positionSchema, toPositionInput } from '../../../src/domain/positionInput';
