@@ -94,6 +94,6 @@ export interface ClassifierLabel {
 export interface Settings {
   isHapticsEnabled: boolean;
   observerName: string;
-  /** ISO time of the last archive export that counts as a backup. */
+  /** ISO time of the last archive that held every record with its position. */
   lastArchiveAt: string | null;
 }

@@ -36,3 +36,8 @@ export async function listObservationsWithSuggestions(
   }
   return observationIds.flatMap((observationId) => records.get(observationId) ?? []);
 }
+
+export async function getCorrectedIds(sql: SqlConnection): Promise<Set<string>> {
+  const rows = await sql.getAll<{ id: string }>('SELECT id FROM observations WHERE is_corrected');
+  return new Set(rows.map((row) => row.id));
+}

@@ -35,6 +35,8 @@ CREATE TABLE observations (
   updated_at TEXT NOT NULL,
   -- updated_at of the archive record that this row copies; NULL when it was created or edited on this device.
   imported_version TEXT,
+  -- 1 when the record was edited, here or elsewhere, after an import.
+  is_corrected INTEGER NOT NULL DEFAULT 0,
   CHECK ((latitude IS NULL) = (longitude IS NULL))
 ) STRICT;
 CREATE INDEX observations_by_time ON observations (survey_id, observed_at_epoch_ms);

@@ -60,23 +60,80 @@ async function updateColumns(
   ]);
 }
 
-/** Writes only the defined `fields`. A null `importedVersion` marks the records as edited on this device. */
+/** Writes only the defined `fields`. */
 export function updateObservationRows(
   sql: SqlConnection,
   observationIds: readonly string[],
   fields: Partial<Observation>,
-  importedVersion: string | null = null,
 ): Promise<void> {
-  return updateColumns(sql, observationIds, { ...toColumnValues(fields), imported_version: importedVersion });
+  return updateColumns(sql, observationIds, toColumnValues(fields));
 }
 
-/** A move is not an edit: `updated_at` and `imported_version` keep their values. */
-export function moveObservationRows(
+/** Returns the ids among `observationIds` whose record differs from `fields`, which must not be empty. */
+export async function listDifferingIds(
+  sql: SqlConnection,
+  observationIds: readonly string[],
+  fields: Partial<Observation>,
+): Promise<string[]> {
+  const values = toColumnValues(fields);
+  const differences = Object.keys(values).map((column) => `${column} IS NOT ?`);
+  const rows = await sql.getAll<{ id: string }>(
+    `SELECT id FROM observations WHERE (${differences.join(' OR ')}) AND ${ID_CONDITION}`,
+    [...Object.values(values), JSON.stringify(observationIds)],
+  );
+  return rows.map((row) => row.id);
+}
+
+export async function listIdsWithoutGroup(
+  sql: SqlConnection,
+  observationIds: readonly string[],
+): Promise<string[]> {
+  const rows = await sql.getAll<{ id: string }>(
+    `SELECT id FROM observations WHERE insect_group IS NULL AND ${ID_CONDITION}`,
+    [JSON.stringify(observationIds)],
+  );
+  return rows.map((row) => row.id);
+}
+
+/** Marks the records as edited on this device. `updated_at` is a merge's version, so it increases even if the clock was set back. */
+export async function markObservationsEdited(
+  sql: SqlConnection,
+  observationIds: readonly string[],
+  timestamp: string,
+): Promise<void> {
+  await sql.run(
+    `UPDATE observations
+     SET updated_at = max(?, strftime('%Y-%m-%dT%H:%M:%fZ', updated_at, '+0.001 seconds')),
+         is_corrected = is_corrected OR imported_version IS NOT NULL,
+         imported_version = NULL
+     WHERE ${ID_CONDITION}`,
+    [timestamp, JSON.stringify(observationIds)],
+  );
+}
+
+/** Replaces `fields` with those of an archive's version. */
+export function updateImportedRow(
+  sql: SqlConnection,
+  observationId: string,
+  fields: Partial<Observation> & Pick<Observation, 'updatedAt'>,
+): Promise<void> {
+  return updateColumns(sql, [observationId], {
+    ...toColumnValues(fields),
+    imported_version: fields.updatedAt,
+  });
+}
+
+/** Moves the records with their drafts. A move is not an edit, so it does not affect a merge. */
+export async function moveObservationRows(
   sql: SqlConnection,
   observationIds: readonly string[],
   surveyId: string,
 ): Promise<void> {
-  return updateColumns(sql, observationIds, { survey_id: surveyId });
+  await updateColumns(sql, observationIds, { survey_id: surveyId });
+  await sql.run(`UPDATE drafts SET survey_id = ? WHERE ${ID_CONDITION}`, [
+    surveyId,
+    JSON.stringify(observationIds),
+  ]);
 }
 
 /** Deletes the records, remembers their ids, and lists their photos in pending_file_deletions. */

@@ -28,7 +28,7 @@ export interface RecordListRequest {
   limit: number;
 }
 
-export interface RecordSection {
+interface RecordSection {
   /** A local date, or the most frequent spelling of a flower name. */
   name: string;
   /** Includes the section's records beyond `limit`. */
@@ -36,7 +36,7 @@ export interface RecordSection {
 }
 
 export type RecordListItem =
-  | ({ type: 'section'; id: string; sortOrder: RecordSortOrder } & RecordSection)
+  | { type: 'section'; id: string; sortOrder: RecordSortOrder; name: string; recordCount: number | null }
   | { type: 'record'; id: string; observation: Observation };
 
 export interface RecordList {
@@ -95,11 +95,15 @@ export async function loadRecordList(
   }
 
   const items: RecordListItem[] = [];
+  const listedKeys = new Set<string>();
   entries.forEach(({ id, key }, index) => {
     const section = sections.get(key);
     const observation = cache.get(id);
     if (section && key !== entries[index - 1]?.key) {
-      items.push({ type: 'section', id: `section:${id}`, sortOrder, ...section });
+      // Records with different UTC offsets can interleave two dates. Only a date's first header has its count.
+      const recordCount = listedKeys.has(key) ? null : section.recordCount;
+      listedKeys.add(key);
+      items.push({ type: 'section', id: `section:${id}`, sortOrder, name: section.name, recordCount });
     }
     if (observation) {
       items.push({ type: 'record', id, observation });

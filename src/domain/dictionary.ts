@@ -1,3 +1,4 @@
+import { LABELS_BY_KEY } from '../data/classifierLabels';
 import { DICTIONARY_ENTRIES } from '../data/dictionary/entries';
 import type { DictionaryEntry, DictionaryField } from '../data/dictionary/types';
 import { toNameKey } from './names';
@@ -22,4 +23,10 @@ function buildEntryMap(field: DictionaryField): Map<string, DictionaryEntry> {
 export function findDictionaryEntry(field: DictionaryField, name: string): DictionaryEntry | null {
   entryMaps[field] ??= buildEntryMap(field);
   return entryMaps[field].get(toNameKey(name)) ?? null;
+}
+
+/** Returns the display name of the group of the dictionary insect `insectName`, or null for any other name. */
+export function findDictionaryGroup(insectName: string): string | null {
+  const groupKey = insectName === '' ? undefined : findDictionaryEntry('insectName', insectName)?.groupKey;
+  return groupKey ? LABELS_BY_KEY[groupKey].displayName : null;
 }

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 import type { AppServices } from '../../types/services';
 import { cleanUpEarlierLaunches } from '../operations/cleanUpEarlierLaunches';
-import { recoverPendingPick } from '../operations/recoverPendingPick';
+import { deletePendingPhotos } from '../operations/photoCleanup';
 import type { AppRuntime } from '../operations/runtime';
 import { startApp } from '../operations/startApp';
 
@@ -23,9 +23,9 @@ export function useStartup(services: AppServices): StartupState {
         setState({ status: 'failed', error, retry: retryLaunch });
         return;
       }
-      setState({ status: 'ready', runtime });
-      await recoverPendingPick(runtime);
       await cleanUpEarlierLaunches(runtime);
+      setState({ status: 'ready', runtime });
+      await deletePendingPhotos(runtime);
     }
 
     function retryLaunch(): void {

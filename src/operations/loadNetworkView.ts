@@ -18,20 +18,27 @@ export interface NetworkView {
   ordered: OrderedNetwork;
 }
 
-/** Loads and orders the network. It reuses `previous` when the network is equal, so that the screen does not move. */
+/**
+ * Loads and orders the network. So that the screen does not move, it keeps the insect field of a `previous` view with
+ * edges, and its order when the network is equal.
+ */
 export async function loadNetworkView(
   runtime: AppRuntime,
   { surveyId, insectField: chosenField, filter }: NetworkViewRequest,
-  previous: OrderedNetwork | null,
+  previous: NetworkView | null,
   progress: Progress,
 ): Promise<NetworkView> {
+  const shownField = previous?.ordered.network.edges.length ? previous.insectField : null;
   const insectField =
-    chosenField ?? (await runtime.database.read((sql) => findDefaultInsectField(sql, surveyId)));
+    chosenField ??
+    shownField ??
+    (await runtime.database.read((sql) => findDefaultInsectField(sql, surveyId)));
   const network = await runtime.database.read((sql) => loadNetwork(sql, surveyId, insectField, filter));
-  const isUnchanged = previous !== null && JSON.stringify(previous.network) === JSON.stringify(network);
+  const isUnchanged =
+    previous !== null && JSON.stringify(previous.ordered.network) === JSON.stringify(network);
   return {
     insectField,
     filter,
-    ordered: isUnchanged ? previous : await orderNetwork(network, progress.report),
+    ordered: isUnchanged ? previous.ordered : await orderNetwork(network, progress.report),
   };
 }

@@ -3,11 +3,15 @@ import type { SqlConnection } from '../../types/services';
 import { listIdsToRename } from '../database/nameQueries';
 import {
   deleteObservationRows,
+  listDifferingIds,
+  listIdsWithoutGroup,
   listSurveyIdsOfObservations,
+  markObservationsEdited,
   moveObservationRows,
   updateObservationRows,
 } from '../database/observationRepository';
 import { updateSurveyActivity } from '../database/surveyRepository';
+import { findDictionaryGroup } from '../domain/dictionary';
 import type { ChangeEvent } from './changeEvents';
 import { deletePendingPhotos } from './photoCleanup';
 import { getTimestamp, type AppRuntime } from './runtime';
@@ -21,7 +25,10 @@ export async function applyObservationChanges(
 ): Promise<ChangeEvent> {
   const surveyIds = await listSurveyIdsOfObservations(sql, observationIds);
   if (Object.keys(fields).length > 0) {
-    await updateObservationRows(sql, observationIds, { ...fields, updatedAt: timestamp });
+    // A merge never updates an edited record, so one that already has these values must not count as edited.
+    const changedIds = await listDifferingIds(sql, observationIds, fields);
+    await updateObservationRows(sql, changedIds, fields);
+    await markObservationsEdited(sql, changedIds, timestamp);
   }
   if (targetSurveyId !== undefined) {
     await moveObservationRows(sql, observationIds, targetSurveyId);
@@ -31,6 +38,25 @@ export async function applyObservationChanges(
   return { surveyIds, observationIds };
 }
 
+/** Like `applyObservationChanges`. As in the editor, a dictionary insect also fills the empty groups. */
+async function applyBulkChanges(
+  sql: SqlConnection,
+  observationIds: readonly string[],
+  changes: ObservationChanges,
+  timestamp: string,
+): Promise<ChangeEvent> {
+  const insectGroup = findDictionaryGroup(changes.insectName ?? '');
+  if (insectGroup !== null) {
+    await applyObservationChanges(
+      sql,
+      await listIdsWithoutGroup(sql, observationIds),
+      { insectGroup },
+      timestamp,
+    );
+  }
+  return applyObservationChanges(sql, observationIds, changes, timestamp);
+}
+
 /** Sets or moves the records in one transaction. Text in `changes` must already be in its stored form. */
 export async function updateObservations(
   runtime: AppRuntime,
@@ -38,7 +64,7 @@ export async function updateObservations(
   changes: ObservationChanges,
 ): Promise<void> {
   const event = await runtime.database.transact((sql) =>
-    applyObservationChanges(sql, observationIds, changes, getTimestamp(runtime)),
+    applyBulkChanges(sql, observationIds, changes, getTimestamp(runtime)),
   );
   runtime.changeEvents.emit(event);
 }
@@ -53,7 +79,7 @@ export async function renameObservationName(
 ): Promise<void> {
   const event = await runtime.database.transact(async (sql) => {
     const observationIds = await listIdsToRename(sql, surveyId, field, key, name);
-    return applyObservationChanges(sql, observationIds, { [field]: name }, getTimestamp(runtime));
+    return applyBulkChanges(sql, observationIds, { [field]: name }, getTimestamp(runtime));
   });
   runtime.changeEvents.emit(event);
 }

@@ -1,4 +1,6 @@
 import { createFakeServices, type Fakes, type FakeServicesOptions } from '../../dev/fakes/createFakeServices';
+import { cleanUpEarlierLaunches } from '../../src/operations/cleanUpEarlierLaunches';
+import { deletePendingPhotos } from '../../src/operations/photoCleanup';
 import type { AppRuntime } from '../../src/operations/runtime';
 import { startApp } from '../../src/operations/startApp';
 
@@ -12,7 +14,10 @@ export async function createTestRuntime(options?: FakeServicesOptions): Promise<
   return { ...(await startApp(services)), fakes };
 }
 
-/** Starts another runtime over the same database and files. An open transaction is rolled back. */
+/** Launches the app again over the same database and files, with the launch's clean-up. An open transaction is rolled back. */
 export async function restartRuntime({ services, fakes }: TestRuntime): Promise<TestRuntime> {
-  return { ...(await startApp(services)), fakes };
+  const runtime = await startApp(services);
+  await cleanUpEarlierLaunches(runtime);
+  await deletePendingPhotos(runtime);
+  return { ...runtime, fakes };
 }

@@ -56,7 +56,7 @@ export function BulkValuePicker({ surveyId, onPick, onClose }: BulkValuePickerPr
 
   const fieldLabel = FIELD_LABELS[field];
   function pickValue(changes: ObservationChanges, valueLabel: string | null): void {
-    onPick({ changes, fieldLabel, valueLabel: valueLabel || SELECTION_STRINGS.emptyValue });
+    onPick({ changes, fieldLabel, valueLabel: valueLabel ?? '' });
   }
 
   switch (field) {

@@ -48,7 +48,7 @@ export function RecordListView({
       <View style={[layoutStyles.column, styles.section]}>
         <SectionLabel
           label={formatSectionTitle(item, today)}
-          hint={COMMON_STRINGS.formatCount(item.recordCount)}
+          hint={item.recordCount === null ? undefined : COMMON_STRINGS.formatCount(item.recordCount)}
         />
       </View>
     ) : (

@@ -2,6 +2,7 @@ const EXPORT_AGAIN = 'はなくるでもう一度書き出したファイルを�
 
 /** Why an archive was rejected, and what to do next. */
 export const ARCHIVE_PROBLEM_MESSAGES = {
+  unavailable: 'ファイルをひらけませんでした。この端末に保存してから、もう一度えらんでください。',
   foreign:
     'はなくるの「写真つきファイル」ではありません。「書き出す」でつくった ZIP ファイルをえらんでください。',
   nested: '中にいくつかのファイルがまとめて入っています。展開してから、中の ZIP ファイルをえらんでください。',
@@ -36,7 +37,7 @@ export const IMPORT_STRINGS = {
   mergeDescription: 'みんなの記録を集めるときに\n消した記録は、もどりません',
   mergeTarget: 'まとめる先',
   mergeTargetPlaceholder: 'えらんでください',
-  mergeRuleNote: '同じ記録が2つになることはありません。この端末で直した記録は、そのままのこります。',
+  mergeRuleNote: '同じ記録が2つになることはありません。この端末でなおした記録は、そのままのこります。',
   readableFiles: 'ファイルの中身',
   failedFiles: '読みこめないファイル',
   withoutLocation: '位置なし',
@@ -49,14 +50,15 @@ export const IMPORT_STRINGS = {
   added: 'ふえた記録',
   updated: '新しくなった記録',
   skipped: 'とばした記録',
-  skippedNote: 'もう入っている記録と、この端末で直したり消したりした記録は、とばしました。',
+  skippedNote:
+    'もう入っている記録と、この端末でなおしたり消したりした記録は、とばしました。べつの調査に入っている記録は「うつす」で、消した記録は「調査ごとにもどす」で集められます。',
   failed: '読みこめなかったファイル',
   openSurvey: '調査をひらく',
   openSurveyList: '調査の一覧を見る',
 
   formatTotals: (fileCount: number, recordCount: number): string => `${fileCount}ファイル・${recordCount}件`,
   formatNames: (shownNames: readonly string[], otherCount: number): string =>
-    shownNames.join('、') + (otherCount > 0 ? ` ほか${otherCount}` : ''),
+    shownNames.join('、') + (otherCount > 0 ? ` ほか${otherCount}件` : ''),
   formatSurveys: (names: string, recordCount: number): string => `調査：${names}（${recordCount}件）`,
   formatObservers: (names: string): string => `記録した人：${names}`,
   formatExportedAt: (dateTime: string): string => `作成：${dateTime}`,

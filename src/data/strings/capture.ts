@@ -11,7 +11,7 @@ export const CAMERA_STRINGS = {
   permissionBubble: 'カメラを使わせてね',
   permissionTitle: 'カメラが使えません',
   permissionAskMessage: 'カメラの使用を許可してください。\n写真は外に送られません。',
-  permissionSettingsMessage: '「設定」でカメラを許可してください。\nアルバムの写真でも記録できます。',
+  permissionSettingsMessage: '端末の「設定」でカメラを許可してください。\nアルバムの写真でも記録できます。',
   allowCamera: 'カメラを許可する',
   openSettings: '設定をひらく',
   errorBubble: 'あれれ、うつらないよ',
@@ -37,7 +37,7 @@ export const CARRY_OVER_STRINGS = {
 } as const;
 
 export const LOCATION_STRINGS = {
-  denied: '位置情報を「設定」で許可してください。',
+  denied: '端末の「設定」で、位置情報を許可してください。',
   disabled: '位置情報がオフになっています。オンにするか、数字を入力してください。',
   unavailable: 'いまの位置がわかりませんでした。空の見える場所で、もう一度ためしてください。',
 } as const;

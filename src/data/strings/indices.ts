@@ -5,7 +5,7 @@ export const INDEX_STRINGS = {
   formatBasis: (recordCount: number, plantCount: number, insectCount: number): string =>
     `記録${recordCount}件（花${plantCount}種類・虫${insectCount}種類）から計算しました。記録が少ないうちは、数字が大きくかわります。`,
   formatEstimate: (count: number): string => `約${count}`,
-  formatObserved: (count: number): string => `見つけたのは${count}`,
+  formatObserved: (count: number): string => `見つけた数 ${count}`,
   formatSpeciesDetail: (recordCount: number, partnerCount: number): string =>
     `${recordCount}回・相手は${partnerCount}種類`,
 } as const;

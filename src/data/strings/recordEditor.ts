@@ -16,6 +16,8 @@ export const EDITOR_STRINGS = {
   formatSuggestion: (displayName: string, percent: number): string => `${displayName}・${percent}%`,
   groupPlaceholder: 'なかまをえらぶ',
   insectNameHint: 'あとからでもOK',
+  formatGroupMismatch: (displayName: string): string => `この名前の虫は「${displayName}」です`,
+  fixGroup: 'なかまをなおす',
   behaviourLabel: 'なにをしていた？',
   memoLabel: 'メモ',
   memoPlaceholder: '色や大きさ、気づいたことを書こう',

@@ -37,10 +37,9 @@ export const SELECTION_STRINGS = {
   nameDialogTitle: 'まとめて名前を入れる',
   changeConfirm: 'かえる',
   changeMessage: 'いま入っている内容は、おきかわります。',
-  emptyValue: 'なし',
   formatTitle: (count: number): string => (count === 0 ? '記録をえらぶ' : `${count}件をえらんだ`),
   formatChangeTitle: (count: number, fieldLabel: string, value: string): string =>
-    `${count}件の${fieldLabel}を\n「${value}」にしますか？`,
+    `${count}件の${fieldLabel}を\n${value === '' ? '消しますか' : `「${value}」にしますか`}？`,
   formatChanged: (count: number): string => `${count}件をなおしました`,
   formatMoveTitle: (count: number, surveyName: string): string =>
     `${count}件を「${surveyName}」に\nうつしますか？`,

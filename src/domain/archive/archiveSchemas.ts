@@ -46,6 +46,7 @@ const recordSchema = z
     id: idSchema,
     surveyId: idSchema,
     hasPhoto: z.boolean(),
+    isCorrected: z.boolean().default(false),
     observedAt: zonedTimeSchema,
     timeSource: z.enum(TIME_SOURCES),
     latitude: z.number().min(-MAX_LATITUDE).max(MAX_LATITUDE).nullable(),

@@ -7,12 +7,14 @@ export interface StoredVersion {
   surveyId: string;
   /** Null when the record was created or edited on this device. */
   importedVersion: string | null;
+  /** 1 when the stored version was edited after an import, for example on the device that wrote a backup. */
+  isCorrected: 0 | 1;
   latitude: number | null;
   longitude: number | null;
 }
 
 export function shouldReplaceRecord(stored: StoredVersion, record: ArchiveRecord): boolean {
-  if (stored.importedVersion === null) {
+  if (stored.importedVersion === null || (stored.isCorrected && !record.isCorrected)) {
     return false;
   }
   if (record.updatedAt !== stored.importedVersion) {

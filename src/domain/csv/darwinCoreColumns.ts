@@ -1,8 +1,11 @@
 import type { Behaviour, InsectGroupKey } from '../../../types/models';
 import { getLocalDate } from '../dateTime';
+import { findDictionaryGroup } from '../dictionary';
 import { findGroupKey } from '../names';
 import type { CsvRecord } from './csvRecord';
 import type { CsvColumns } from './encodeCsv';
+
+const KINGDOM = 'Animalia';
 
 const ORDER_NAMES: Record<InsectGroupKey, string | null> = {
   hymenoptera: 'Hymenoptera',
@@ -21,9 +24,9 @@ const BEHAVIOUR_TERMS: Record<Behaviour, string | null> = {
   unknown: null,
 };
 
-/** Uses only the group that a person chose, never a suggestion. */
+/** Uses the group that a person chose or, without one, that of the dictionary insect; never a suggestion. */
 function getOrderName(record: CsvRecord): string | null {
-  const groupKey = findGroupKey(record.insectGroup);
+  const groupKey = findGroupKey(record.insectGroup ?? findDictionaryGroup(record.insectName));
   return groupKey && ORDER_NAMES[groupKey];
 }
 
@@ -52,10 +55,10 @@ export function createDarwinCoreColumns(includesLocation: boolean): CsvColumns<C
     coordinateUncertaintyInMeters: ({ locationAccuracyM }) =>
       locationAccuracyM ? Math.ceil(locationAccuracyM) : null,
     informationWithheld: () => (includesLocation ? null : 'coordinates withheld'),
-    kingdom: () => 'Animalia',
+    kingdom: () => KINGDOM,
     order: getOrderName,
-    scientificName: getOrderName,
-    taxonRank: (record) => getOrderName(record) && 'order',
+    scientificName: (record) => getOrderName(record) ?? KINGDOM,
+    taxonRank: (record) => (getOrderName(record) ? 'order' : 'kingdom'),
     vernacularName: (record) => record.insectName,
     verbatimIdentification: (record) => record.insectName || record.insectGroup,
     associatedTaxa: ({ flowerName }) => flowerName && `"visits flowers of":${JSON.stringify(flowerName)}`,

@@ -1,3 +1,4 @@
+import type { InsectField } from '../../../types/models';
 import type { Network } from '../../../types/network';
 import { INDEX_STRINGS, INDEX_TEXTS } from '../../data/strings/indices';
 import type { NetworkIndices } from './computeIndices';
@@ -41,13 +42,23 @@ function formatEstimate(estimate: number | null, observedCount: number): ValueDi
   };
 }
 
-/** Returns the network-level indices in display order. */
-export function formatIndices(network: Network, indices: NetworkIndices): IndexDisplay[] {
-  return [
+/** Returns the network-level indices in display order. Chao1 estimates species, so a network of groups has none. */
+export function formatIndices(
+  network: Network,
+  indices: NetworkIndices,
+  insectField: InsectField,
+): IndexDisplay[] {
+  const structureIndices = [
     { ...INDEX_TEXTS.connectance, ...formatBoundedValue(indices.connectance, 1, 3) },
     { ...INDEX_TEXTS.shannonDiversity, valueText: indices.shannonDiversity?.toFixed(2) ?? null },
     { ...INDEX_TEXTS.nodf, ...formatBoundedValue(indices.nodf, 100, 1) },
     { ...INDEX_TEXTS.h2Prime, ...formatBoundedValue(indices.h2Prime, 1, 2) },
+  ];
+  if (insectField === 'insectGroup') {
+    return structureIndices;
+  }
+  return [
+    ...structureIndices,
     { ...INDEX_TEXTS.chao1Insects, ...formatEstimate(indices.chao1Insects, network.insects.length) },
     { ...INDEX_TEXTS.chao1Links, ...formatEstimate(indices.chao1Links, network.edges.length) },
   ];

@@ -1,5 +1,5 @@
 import type { AppServices } from '../../../types/services';
-import { listAddableIds } from '../../database/importQueries';
+import { listAddableIds, listPhotoPaths } from '../../database/importQueries';
 import type { ArchiveReader } from '../../domain/archive/archiveReader';
 import { buildPhotoPath, getThumbnailPath } from '../../domain/photoPaths';
 import { reservePhotoPaths } from '../photoCleanup';
@@ -53,8 +53,30 @@ async function storePhotos(
   });
 }
 
+/** Returns the ids of the stored records whose photo is missing on this device and present in the archive. */
+async function listRepairableIds(
+  runtime: AppRuntime,
+  photoSizes: InspectedArchive['photoSizes'],
+  progress: Progress,
+): Promise<string[]> {
+  const { fileSystem } = runtime.services;
+  const repairableIds: string[] = [];
+  for (const { id, photoPath } of await runtime.database.read((sql) =>
+    listPhotoPaths(sql, [...photoSizes.keys()]),
+  )) {
+    await progress.report(0);
+    if (
+      photoSizes.get(id) !== null &&
+      (await fileSystem.getFileSize(fileSystem.getDocumentUri(photoPath))) === null
+    ) {
+      repairableIds.push(id);
+    }
+  }
+  return repairableIds;
+}
+
 /**
- * Writes the photos of the new records under new, reserved paths, then every record in one transaction. After a
+ * Writes the new and missing photos under new, reserved paths, then every record in one transaction. After a
  * failure, a cancellation or a process kill, no record or photo of the archive remains.
  */
 export async function importArchive(
@@ -67,7 +89,10 @@ export async function importArchive(
   const newIds = await database.read((sql) =>
     listAddableIds(sql, [...photoSizes.keys()], target.mode === 'restore'),
   );
-  const newPhotoPaths = new Map(newIds.map((id) => [id, buildPhotoPath(services.generateId())]));
+  const repairableIds = await listRepairableIds(runtime, photoSizes, progress);
+  const newPhotoPaths = new Map(
+    [...newIds, ...repairableIds].map((id) => [id, buildPhotoPath(services.generateId())]),
+  );
   const photoProgress = createStepProgress(progress, 0, PHOTO_PROGRESS_SHARE);
   const recordProgress = createStepProgress(progress, PHOTO_PROGRESS_SHARE, 1);
 

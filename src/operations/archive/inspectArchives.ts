@@ -31,6 +31,9 @@ export async function readArchiveFile<Result>(
   file: PickedFile,
   task: (archive: ArchiveReader) => Promise<Result>,
 ): Promise<Result> {
+  if (file.uri === null) {
+    throw new ArchiveError('unavailable', `the picker supplied no copy of ${file.fileName}`);
+  }
   const reader = await fileSystem.openReader(file.uri);
   try {
     return await task(await openArchive(reader));

@@ -1,6 +1,11 @@
 import type { SqlConnection } from '../../../types/services';
-import { getStoredVersions, removeDeletedIds } from '../../database/importQueries';
-import { insertObservation, updateObservationRows } from '../../database/observationRepository';
+import {
+  getStoredVersions,
+  markCorrected,
+  removeDeletedIds,
+  replacePhotoPath,
+} from '../../database/importQueries';
+import { insertObservation, updateImportedRow } from '../../database/observationRepository';
 import { removePendingDeletions } from '../../database/pendingDeletionRepository';
 import { replaceSuggestions } from '../../database/suggestionRepository';
 import { updateSurveyActivity } from '../../database/surveyRepository';
@@ -16,7 +21,7 @@ export type ImportTarget = { mode: 'restore' } | { mode: 'merge'; surveyId: stri
 export interface RecordImport {
   archive: ArchiveReader;
   target: ImportTarget;
-  /** Maps the id of each record to add to its reserved local photo path. */
+  /** Maps the id of each record to add, or whose photo is missing, to its reserved local photo path. */
   newPhotoPaths: ReadonlyMap<string, string>;
   timestamp: string;
 }
@@ -27,6 +32,13 @@ export interface StoredRecords {
   /** The surveys that gained a record or had one updated. */
   changedSurveyIds: Set<string>;
   createdSurveys: CreatedSurvey[];
+}
+
+async function storeDetails(sql: SqlConnection, record: ArchiveRecord): Promise<void> {
+  await replaceSuggestions(sql, record.id, record.suggestions);
+  if (record.isCorrected) {
+    await markCorrected(sql, record.id);
+  }
 }
 
 /** Writes the archive's records inside the caller's transaction. */
@@ -60,22 +72,31 @@ export async function storeArchiveRecords(
     const surveyId = target.mode === 'merge' ? target.surveyId : record.surveyId;
     await restoreSurveyOnce(surveyId);
     await insertObservation(sql, { ...record, surveyId, photoPath }, record.updatedAt);
-    await replaceSuggestions(sql, record.id, record.suggestions);
+    await storeDetails(sql, record);
     keptPhotoPaths.push(photoPath);
     stored.addedIds.push(record.id);
     stored.changedSurveyIds.add(surveyId);
   }
 
-  async function replaceRecord(record: ArchiveRecord, { surveyId }: StoredVersion): Promise<void> {
-    await updateObservationRows(
-      sql,
-      [record.id],
-      getReplacedFields(record, includesLocation),
-      record.updatedAt,
-    );
-    await replaceSuggestions(sql, record.id, record.suggestions);
-    stored.updatedIds.push(record.id);
-    stored.changedSurveyIds.add(surveyId);
+  /** `photoPath` replaces a photo that is missing on this device. */
+  async function updateRecord(
+    record: ArchiveRecord,
+    version: StoredVersion,
+    photoPath: string | undefined,
+  ): Promise<void> {
+    const shouldReplace = shouldReplaceRecord(version, record);
+    if (shouldReplace) {
+      await updateImportedRow(sql, record.id, getReplacedFields(record, includesLocation));
+      await storeDetails(sql, record);
+    }
+    if (photoPath) {
+      await replacePhotoPath(sql, record.id, photoPath);
+      keptPhotoPaths.push(photoPath);
+    }
+    if (shouldReplace || photoPath) {
+      stored.updatedIds.push(record.id);
+      stored.changedSurveyIds.add(version.surveyId);
+    }
   }
 
   for (let pageIndex = 0; pageIndex < pageCount; pageIndex += 1) {
@@ -88,9 +109,9 @@ export async function storeArchiveRecords(
       await progress.report((pageIndex + recordIndex / records.length) / pageCount);
       const version = versions.get(record.id);
       const photoPath = newPhotoPaths.get(record.id);
-      if (version && shouldReplaceRecord(version, record)) {
-        await replaceRecord(record, version);
-      } else if (!version && photoPath) {
+      if (version) {
+        await updateRecord(record, version, photoPath);
+      } else if (photoPath) {
         await addRecord(record, photoPath);
       }
     }

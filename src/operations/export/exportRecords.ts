@@ -1,5 +1,6 @@
-import type { ExportFile } from '../../../types/services';
+import type { ExportFile, SqlConnection } from '../../../types/services';
 import { loadNetwork } from '../../database/networkQueries';
+import { countObservations } from '../../database/totalsQueries';
 import { createDarwinCoreColumns } from '../../domain/csv/darwinCoreColumns';
 import { RECORD_COLUMNS } from '../../domain/csv/recordColumns';
 import { AppError } from '../../domain/errors';
@@ -12,6 +13,10 @@ import { openRecordPages } from './recordPages';
 import { writeArchive } from './writeArchive';
 import { writeMatrixCsv, writeRecordCsv } from './writeCsv';
 import { writeFileInChunks } from './writeFileInChunks';
+
+async function coversEveryRecord(sql: SqlConnection, surveyId: string | null): Promise<boolean> {
+  return (await countObservations(sql, surveyId)) === (await countObservations(sql, null));
+}
 
 async function writeExport(
   runtime: AppRuntime,
@@ -29,7 +34,7 @@ async function writeExport(
   const pages = await openRecordPages(database, surveyId, includesLocation);
   if (format === 'archive') {
     await writeArchive(runtime, pages, uri, progress);
-    if (includesLocation) {
+    if (includesLocation && (await database.read((sql) => coversEveryRecord(sql, surveyId)))) {
       await updateSettings(runtime, { lastArchiveAt: getTimestamp(runtime) });
     }
     return;

@@ -1,4 +1,5 @@
 import type { FileSystem } from '../../../types/services';
+import { getCorrectedIds } from '../../database/exportQueries';
 import {
   ARCHIVE_FORMAT,
   ARCHIVE_VERSION,
@@ -60,11 +61,12 @@ async function readPhoto(fileSystem: FileSystem, photoPath: string): Promise<Uin
 }
 
 async function addRecordsAndPhotos(
-  fileSystem: FileSystem,
+  { database, services: { fileSystem } }: AppRuntime,
   zip: ZipWriter,
   pages: RecordPages,
   progress: Progress,
 ): Promise<WrittenRecords> {
+  const correctedIds = await database.read(getCorrectedIds);
   const written: WrittenRecords = { pageCount: 0, countsBySurveyId: new Map(), idsWithoutPhoto: new Set() };
   await pages.forEachPage(progress, async (records, pageProgress) => {
     const page: ArchiveRecord[] = [];
@@ -80,7 +82,7 @@ async function addRecordsAndPhotos(
       } else {
         written.idsWithoutPhoto.add(record.id);
       }
-      page.push({ ...record, hasPhoto: photo !== null });
+      page.push({ ...record, hasPhoto: photo !== null, isCorrected: correctedIds.has(record.id) });
       written.countsBySurveyId.set(record.surveyId, (written.countsBySurveyId.get(record.surveyId) ?? 0) + 1);
     }
     await zip.addBytes(getPageEntryName(written.pageCount), encodeJson(page));
@@ -101,12 +103,7 @@ export async function writeArchive(
 
   await writeFileInChunks(fileSystem, uri, estimatedBytes, async (write) => {
     const zip = createZipWriter(write);
-    const written = await addRecordsAndPhotos(
-      fileSystem,
-      zip,
-      pages,
-      createStepProgress(progress, 0.03, 0.97),
-    );
+    const written = await addRecordsAndPhotos(runtime, zip, pages, createStepProgress(progress, 0.03, 0.97));
     const columns = {
       ...RECORD_COLUMNS,
       photo_file: ({ id }: CsvRecord) => (written.idsWithoutPhoto.has(id) ? null : getExportedPhotoName(id)),

@@ -1,7 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 
-import type { OrderedNetwork } from '../../domain/network/ordering/orderNetwork';
 import { useAppRuntime } from '../../hooks/useAppRuntime';
 import type { QueryState } from '../../hooks/useQuery';
 import { createEventLoopYielder } from '../../operations/eventLoop';
@@ -17,7 +16,7 @@ export type NetworkViewState = QueryState<NetworkView> | { status: 'ordering'; f
 export function useNetworkView({ surveyId, insectField, filter }: NetworkViewRequest): NetworkViewState {
   const runtime = useAppRuntime();
   const [state, setState] = useState<NetworkViewState>({ status: 'loading' });
-  const previousRef = useRef<OrderedNetwork | null>(null);
+  const previousRef = useRef<NetworkView | null>(null);
 
   useFocusEffect(
     useCallback(() => {
@@ -41,7 +40,7 @@ export function useNetworkView({ surveyId, insectField, filter }: NetworkViewReq
           (error): NetworkViewState => ({ status: 'error', error, retry: loadView }),
         );
         if (isCurrent) {
-          previousRef.current = nextState.status === 'ready' ? nextState.data.ordered : null;
+          previousRef.current = nextState.status === 'ready' ? nextState.data : null;
           setState(nextState);
         }
       }

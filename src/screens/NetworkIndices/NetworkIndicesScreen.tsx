@@ -17,12 +17,12 @@ export function NetworkIndicesScreen({ route }: ScreenProps<'NetworkIndices'>): 
   return (
     <Screen title={INDEX_STRINGS.title}>
       <InsectFieldTabs surveyId={route.params.surveyId} analyse={computeIndices}>
-        {({ network, result: indices }) => (
+        {({ field, network, result: indices }) => (
           <ScrollView contentContainerStyle={layoutStyles.scrollContent}>
             <AppText variant="caption" color={COLORS.textSecondary}>
               {formatBasis(network)}
             </AppText>
-            {formatIndices(network, indices).map((index) => (
+            {formatIndices(network, indices, field).map((index) => (
               <IndexCard key={index.name} index={index} />
             ))}
             <SpecialisationCard indices={indices} />

@@ -7,6 +7,7 @@ import { StorageFullError } from '../../../src/domain/errors';
 import { updateSettings } from '../../../src/operations/updateSettings';
 import { createDevice, exportFile, importFiles, parseCsv } from '../../support/archives';
 import { createTestRuntime } from '../../support/createTestRuntime';
+import { seedObservation, seedSurvey } from '../../support/factories';
 
 const POSITION = { latitude: 35.685175, longitude: 139.710052, locationAccuracyM: 4.75 };
 
@@ -59,6 +60,15 @@ test('an archive with positions counts as the last backup', async () => {
   await exportFile(runtime);
 
   expect(await getLastArchiveAt(runtime)).toBe('2026-05-17T01:42:00.000Z');
+});
+
+test("an archive that omits another survey's records does not count as the last backup", async () => {
+  const { runtime, survey } = await createDevice([{}]);
+  await seedObservation(runtime, (await seedSurvey(runtime, '川原')).id);
+
+  await exportFile(runtime, { surveyId: survey.id });
+
+  expect(await getLastArchiveAt(runtime)).toBeNull();
 });
 
 test('an archive without positions does not count as the last backup', async () => {

@@ -95,6 +95,50 @@ describe('records', () => {
     expect((await getRecord(pupil)).insectName).toBe('ハチ');
   });
 
+  test('a correction stays protected after its backup is restored on a new device', async () => {
+    const { pupil, teacher, merge } = await createClass();
+    await editRecord(teacher, { insectName: 'ハナアブ' });
+    const newDevice = await createTestRuntime();
+    await importFiles(newDevice, [await exportFile(teacher)], RESTORE);
+    await editRecord(pupil, { memo: '黄色' }, 60_000);
+
+    await importFiles(newDevice, [await exportFile(pupil)], merge);
+
+    expect((await getRecord(newDevice)).insectName).toBe('ハナアブ');
+  });
+
+  test('a bulk edit that changes no value does not block a newer version', async () => {
+    const { pupil, teacher, merge } = await createClass();
+    await editRecord(teacher, { weather: 'unknown' });
+    await editRecord(pupil, { insectName: 'ミツバチ' });
+
+    await importFiles(teacher, [await exportFile(pupil)], merge);
+
+    expect((await getRecord(teacher)).insectName).toBe('ミツバチ');
+  });
+
+  test('an edit made after the clock was set back is a newer version', async () => {
+    const { pupil, teacher, merge } = await createClass();
+    await editRecord(pupil, { insectName: 'ミツバチ' }, -60_000);
+
+    await importFiles(teacher, [await exportFile(pupil)], merge);
+
+    expect((await getRecord(teacher)).insectName).toBe('ミツバチ');
+  });
+
+  test('an archive replaces a missing photo and leaves no unreferenced file', async () => {
+    const { runtime, observations } = await createDevice([{}]);
+    const { fileSystem } = runtime.fakes;
+    const expectedContents = await readContents(runtime);
+    const archive = await exportFile(runtime);
+    await fileSystem.deleteFile(fileSystem.getDocumentUri(observations[0].photoPath));
+
+    await importFiles(runtime, [archive], RESTORE);
+
+    expect(await readContents(runtime)).toEqual(expectedContents);
+    expect(fileSystem.listDocumentPaths()).toHaveLength(2);
+  });
+
   test('merging skips a record that was deleted here', async () => {
     const { teacher, merge, firstArchive } = await createClass();
     await deleteObservations(teacher, [ID]);

@@ -10,9 +10,8 @@ import { listSurveyOverviews } from '../../../src/database/surveyOverviewQueries
 import { startApp } from '../../../src/operations/startApp';
 import { createSurvey } from '../../../src/operations/surveys';
 import { readContents } from '../../support/archives';
-import { createTestRuntime } from '../../support/createTestRuntime';
+import { createTestRuntime, restartRuntime } from '../../support/createTestRuntime';
 import { seedObservation, seedSurvey } from '../../support/factories';
-import { relaunchRuntime } from './storageState';
 
 const FIXTURE_DIRECTORY = path.join(__dirname, '../../fixtures');
 const USER_VERSION_OFFSET = 60;
@@ -88,7 +87,7 @@ test('no photo is deleted by the launches after the database is lost', async () 
   const filesBefore = runtime.fakes.fileSystem.listFiles();
   runtime.fakes.database = createMemoryDatabase();
 
-  await relaunchRuntime(await relaunchRuntime(runtime));
+  await restartRuntime(await restartRuntime(runtime));
 
   expect(runtime.fakes.fileSystem.listFiles()).toEqual(filesBefore);
 });

@@ -9,9 +9,9 @@ import {
 import { saveObservation } from '../../../src/operations/saveObservation';
 import { startApp } from '../../../src/operations/startApp';
 import { deleteSurvey } from '../../../src/operations/surveys';
-import { createTestRuntime } from '../../support/createTestRuntime';
+import { createTestRuntime, restartRuntime } from '../../support/createTestRuntime';
 import { seedObservations, seedSurvey } from '../../support/factories';
-import { listReferencedFiles, relaunchRuntime } from './storageState';
+import { listReferencedFiles } from './storageState';
 
 // Archive import has the same checks in tests/unit/archive/interruptedImport.test.ts.
 
@@ -86,7 +86,7 @@ async function runWithFault(operation, fault, faultIndex) {
     () => 'rejected',
   );
   const outcome = await Promise.race([settled, killed]);
-  return { outcome, callCount, device: await relaunchRuntime(device) };
+  return { outcome, callCount, device: await restartRuntime(device) };
 }
 
 function createDeferred() {

@@ -10,8 +10,8 @@ import {
 } from '../../../src/operations/observations';
 import { saveObservation } from '../../../src/operations/saveObservation';
 import { createSurvey, deleteSurvey } from '../../../src/operations/surveys';
-import { createTestRuntime } from '../../support/createTestRuntime';
-import { listReferencedFiles, relaunchRuntime } from './storageState';
+import { createTestRuntime, restartRuntime } from '../../support/createTestRuntime';
+import { listReferencedFiles } from './storageState';
 
 const FLOWER_NAMES = ['キク', 'アザミ', 'ユリ'];
 const SURVEY_NAMES = ['Park', 'park', '学校', '川原'];
@@ -86,7 +86,7 @@ const STEPS = {
     }
   },
   async relaunchApp({ runtime }) {
-    Object.assign(runtime, await relaunchRuntime(runtime));
+    Object.assign(runtime, await restartRuntime(runtime));
   },
 };
 
