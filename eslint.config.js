@@ -28,6 +28,7 @@ const NATIVE_ONLY_MODULES = [
   'expo-haptics',
   'expo-image-manipulator',
   'expo-image-picker',
+  'expo-keep-awake',
   'expo-location',
   'expo-print',
   'expo-sharing',

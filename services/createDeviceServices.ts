@@ -12,6 +12,7 @@ import { createFileSystem } from './fileSystem';
 import { playHaptic } from './haptics';
 import { imageProcessor } from './imageProcessor';
 import { IosDateTimePicker } from './IosDateTimePicker';
+import { keepScreenAwake } from './keepAwake';
 import { location } from './location';
 import { loadModel } from './modelRunner';
 import { pdfRenderer } from './pdfRenderer';
@@ -36,6 +37,7 @@ export function createDeviceServices(): AppServices {
     DateTimePicker: Platform.OS === 'android' ? AndroidDateTimePicker : IosDateTimePicker,
     clock,
     playHaptic,
+    keepScreenAwake,
     generateId: randomUUID,
     openSystemSettings: () => Linking.openSettings(),
   };

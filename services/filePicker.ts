@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { Directory, File } from 'expo-file-system';
 import { Platform } from 'react-native';
 
+import { StorageFullError } from '../src/domain/errors';
 import { writeWithStorageCheck } from '../src/operations/storage';
 import type { FilePicker, FileSystem, PickedFile } from '../types/services';
 import { PICKED_FILE_DIRECTORY } from './fileSystem';
@@ -41,15 +42,20 @@ export function createFilePicker(fileSystem: FileSystem): FilePicker {
       const { result } = await File.pickFileAsync({ multipleFiles: true });
       const pickDirectoryUri = fileSystem.getCacheUri(`${PICKED_FILE_DIRECTORY}/${randomUUID()}`);
       const files: PickedFile[] = [];
-      try {
-        for (const [index, pickedFile] of (result ?? []).entries()) {
-          const directory = new Directory(pickDirectoryUri, String(index));
-          const { uri, name } = await storeInCache(fileSystem, pickedFile, directory);
-          files.push({ uri, fileName: name, release: () => fileSystem.deleteDirectory(directory.uri) });
-        }
-      } catch (error) {
-        await fileSystem.deleteDirectory(pickDirectoryUri);
-        throw error;
+      for (const [index, pickedFile] of (result ?? []).entries()) {
+        const directory = new Directory(pickDirectoryUri, String(index));
+        const copy = await storeInCache(fileSystem, pickedFile, directory).catch(async (error) => {
+          if (error instanceof StorageFullError) {
+            await fileSystem.deleteDirectory(pickDirectoryUri);
+            throw error;
+          }
+          return null;
+        });
+        files.push({
+          uri: copy?.uri ?? null,
+          fileName: (copy ?? pickedFile).name,
+          release: () => fileSystem.deleteDirectory(directory.uri),
+        });
       }
       return files;
     },

@@ -1,4 +1,5 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { getInfoAsync } from 'expo-file-system/legacy';
 
 import type { FileReader, FileSystem, FileWriter } from '../types/services';
 
@@ -62,8 +63,9 @@ export function createFileSystem(): FileSystem {
       return file.exists ? file.size : null;
     },
     async getDirectorySize(uri) {
-      const directory = new Directory(uri);
-      return directory.exists ? (directory.size ?? 0) : 0;
+      // `Directory.size` visits every file on the JavaScript thread, which would freeze the screen.
+      const info = await getInfoAsync(uri);
+      return info.exists ? info.size : 0;
     },
     getAvailableBytes: async () => Paths.availableDiskSpace ?? null,
     readBytes: async (uri) => new File(uri).bytes(),

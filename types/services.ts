@@ -162,8 +162,8 @@ export interface FileSharing {
 }
 
 export interface PickedFile {
-  /** Readable with `FileSystem.openReader`. */
-  uri: string;
+  /** Readable with `FileSystem.openReader`. Null when the file's provider failed to supply it. */
+  uri: string | null;
   fileName: string;
   /** Deletes the picker's temporary copy, if it made one. Never deletes the user's file. */
   release(): Promise<void>;
@@ -220,6 +220,8 @@ export interface AppServices {
   DateTimePicker: ComponentType<DateTimePickerProps>;
   clock: Clock;
   playHaptic(kind: HapticKind): void;
+  /** Prevents auto-lock, which suspends the app, until the returned function is called. */
+  keepScreenAwake(): () => void;
   generateId(): string;
   openSystemSettings(): Promise<void>;
 }

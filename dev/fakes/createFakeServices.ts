@@ -37,6 +37,7 @@ export interface Fakes {
   svgRasterizer: FakeSvgRasterizer;
   clock: FakeClock;
   playedHaptics: HapticKind[];
+  wakeLockCount: number;
   systemSettings: { openCount: number };
 }
 
@@ -66,6 +67,7 @@ export function createFakeServices({ platform = 'ios', databasePath }: FakeServi
     database: createMemoryDatabase(databasePath),
     svgRasterizer: createFakeSvgRasterizer(),
     playedHaptics: [],
+    wakeLockCount: 0,
     systemSettings: { openCount: 0 },
   };
   const services: AppServices = {
@@ -74,6 +76,10 @@ export function createFakeServices({ platform = 'ios', databasePath }: FakeServi
     SvgRasterizer: fakes.svgRasterizer.Component,
     DateTimePicker: FakeDateTimePicker,
     playHaptic: (kind) => void fakes.playedHaptics.push(kind),
+    keepScreenAwake() {
+      fakes.wakeLockCount += 1;
+      return () => void (fakes.wakeLockCount -= 1);
+    },
     generateId: () => randomUUID(),
     async openSystemSettings() {
       fakes.systemSettings.openCount += 1;

@@ -45,6 +45,7 @@ export async function createPreviewServices(): Promise<AppServices> {
     DateTimePicker: BrowserDateTimePicker,
     playHaptic: () => undefined,
     generateId: () => crypto.randomUUID(),
+    keepScreenAwake: () => () => undefined,
     openSystemSettings: async () => window.alert(SYSTEM_SETTINGS_MESSAGE),
   });
 }

@@ -3,20 +3,16 @@ import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { COLORS } from '../../constants/colors';
-import { SPACING } from '../../constants/spacing';
-import { CLASSIFIER_LABELS, LABELS_BY_KEY } from '../data/classifierLabels';
-import { GROUP_SPRITES } from '../data/sprites';
+import { LABELS_BY_KEY } from '../data/classifierLabels';
 import { COMMON_STRINGS, GROUP_PICKER_STRINGS } from '../data/strings/common';
 import { findGroupKey } from '../domain/names';
 import { nameSchema, parseText } from '../domain/textSchemas';
 import { useAsyncAction } from '../hooks/useAsyncAction';
-import { AppText } from './AppText';
+import { GroupTiles } from './GroupTiles';
 import { IconButton } from './IconButton';
 import { Sheet } from './Sheet';
-import { Sprite } from './Sprite';
 import { TextButton } from './TextButton';
 import { TextField } from './TextField';
-import { Tile } from './Tile';
 
 interface InsectGroupSheetProps {
   insectGroup: string | null;
@@ -71,26 +67,7 @@ export function InsectGroupSheet({ insectGroup, onSelect, onClose }: InsectGroup
         />
       }
     >
-      <View style={styles.grid}>
-        {CLASSIFIER_LABELS.map(({ key, displayName, description }) => (
-          <Tile
-            key={key}
-            role="radio"
-            label={displayName}
-            isSelected={key === selectedKey}
-            onPress={() => onSelect(displayName)}
-            style={styles.tile}
-          >
-            <Sprite source={GROUP_SPRITES[key]} size={48} />
-            <AppText variant="label" align="center">
-              {displayName}
-            </AppText>
-            <AppText variant="caption" color={COLORS.textSecondary} align="center">
-              {description}
-            </AppText>
-          </Tile>
-        ))}
-      </View>
+      <GroupTiles selectedKey={selectedKey} isDetailed onSelect={onSelect} />
       <View style={styles.links}>
         <TextButton
           icon="book-outline"
@@ -110,7 +87,5 @@ export function InsectGroupSheet({ insectGroup, onSelect, onClose }: InsectGroup
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  tile: { flexBasis: '40%', flexGrow: 1, gap: 0, paddingHorizontal: SPACING.xs },
   links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
 });

@@ -6,6 +6,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 
 import { COLORS } from '../../constants/colors';
 import { useAndroidBackButton } from '../hooks/useAndroidBackButton';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { OverlayStackContext } from './OverlayHost';
 
 const FADE_DURATION_MS = 140;
@@ -61,6 +62,7 @@ export function Overlay(props: OverlayProps): ReactElement {
   const { topOverlayId, pushOverlay } = useContext(OverlayStackContext);
   const isTop = topOverlayId === overlayId;
   useAndroidBackButton(props.onClose, isTop);
+  useAnnouncement(isTop ? props.label : null);
   useEffect(() => {
     Keyboard.dismiss();
     return pushOverlay(overlayId);

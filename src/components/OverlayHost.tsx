@@ -1,5 +1,13 @@
 import { PortalProvider } from '@gorhom/portal';
-import { createContext, useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  createContext,
+  useCallback,
+  useEffect,
+  useMemo,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { View } from 'react-native';
 
 import { layoutStyles } from './layoutStyles';
@@ -15,11 +23,16 @@ export const OverlayStackContext = createContext<OverlayStack>({
   pushOverlay: () => () => undefined,
 });
 
+interface OverlayHostProps {
+  navigation: { setOptions(options: { gestureEnabled: boolean }): void };
+  children: ReactNode;
+}
+
 /**
  * Wraps each screen, draws its dialogs and sheets above it, and hides what they cover from screen readers. They are
  * views rather than native modals, because iOS cannot present a modal, picker or share sheet while another closes.
  */
-export function OverlayHost({ children }: { children: ReactNode }): ReactElement {
+export function OverlayHost({ navigation, children }: OverlayHostProps): ReactElement {
   const [overlayIds, setOverlayIds] = useState<string[]>([]);
   const pushOverlay = useCallback((overlayId: string) => {
     setOverlayIds((ids) => [...ids, overlayId]);
@@ -27,11 +40,15 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactElement
   }, []);
   const topOverlayId = overlayIds.at(-1);
   const stack = useMemo(() => ({ topOverlayId, pushOverlay }), [topOverlayId, pushOverlay]);
+  const hasOverlay = topOverlayId !== undefined;
+
+  // iOS's swipe-back would otherwise close the screen with its dialog, typed text or running work.
+  useEffect(() => navigation.setOptions({ gestureEnabled: !hasOverlay }), [navigation, hasOverlay]);
 
   return (
     <OverlayStackContext value={stack}>
       <PortalProvider>
-        <View style={layoutStyles.fill} aria-hidden={topOverlayId !== undefined} collapsable={false}>
+        <View style={layoutStyles.fill} aria-hidden={hasOverlay} collapsable={false}>
           {children}
         </View>
       </PortalProvider>

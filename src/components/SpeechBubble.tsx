@@ -13,7 +13,7 @@ export function SpeechBubble({ text }: { text: string }): ReactElement {
   return (
     <View>
       <SteppedFrame color={COLORS.surface} contentStyle={styles.content}>
-        <AppText variant="label" align="center" style={styles.text}>
+        <AppText variant="label" align="center">
           {text}
         </AppText>
       </SteppedFrame>
@@ -28,7 +28,6 @@ export function SpeechBubble({ text }: { text: string }): ReactElement {
 
 const styles = StyleSheet.create({
   content: { minWidth: 240, paddingHorizontal: SPACING.xxl, paddingVertical: SPACING.lg },
-  text: { lineHeight: 26 },
   tail: { alignItems: 'center', marginTop: -PIXEL_SIZE },
   tailRow: {
     height: PIXEL_SIZE,

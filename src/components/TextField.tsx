@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { StyleSheet, TextInput, useWindowDimensions, View, type TextInputProps } from 'react-native';
 
 import { COLORS } from '../../constants/colors';
 import { FONT_FAMILIES, MAX_FONT_SCALE, TEXT_STYLES } from '../../constants/fonts';
@@ -27,11 +27,21 @@ export function TextField({
   hint,
   errorMessage,
   accessory,
+  defaultValue,
+  onChangeText,
   onFocus,
   onBlur,
   ...inputProps
 }: TextFieldProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
+  const { fontScale } = useWindowDimensions();
+  // React Native sends a changed `defaultValue` to the native input, which disturbs composition, so it stays fixed.
+  // iOS restores it when the font scale changes, so the input then remounts with the typed text.
+  const [typedText, setTypedText] = useState(defaultValue);
+  const [mounted, setMounted] = useState({ fontScale, text: defaultValue });
+  if (mounted.fontScale !== fontScale) {
+    setMounted({ fontScale, text: typedText });
+  }
   useAnnouncement(errorMessage);
   return (
     <View style={styles.field}>
@@ -45,7 +55,13 @@ export function TextField({
         ]}
       >
         <TextInput
+          key={mounted.fontScale}
           aria-label={label}
+          defaultValue={mounted.text}
+          onChangeText={(text) => {
+            setTypedText(text);
+            onChangeText?.(text);
+          }}
           autoCapitalize="none"
           placeholderTextColor={COLORS.placeholder}
           maxFontSizeMultiplier={MAX_FONT_SCALE}

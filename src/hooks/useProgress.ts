@@ -2,6 +2,7 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 
 import { createEventLoopYielder } from '../operations/eventLoop';
 import { CancellationError, type Progress } from '../operations/progress';
+import { useAppServices } from './useAppRuntime';
 
 export interface ProgressTracker {
   /** Runs `task`, and returns null when it ends with CancellationError. Unmounting cancels it. */
@@ -14,6 +15,10 @@ export interface ProgressTracker {
 export function useProgress(): ProgressTracker {
   const [status, setStatus] = useState<ProgressTracker['status']>(null);
   const isCancelledRef = useRef(false);
+  const { keepScreenAwake } = useAppServices();
+  const isRunning = status !== null;
+
+  useEffect(() => (isRunning ? keepScreenAwake() : undefined), [isRunning, keepScreenAwake]);
 
   const cancel = useCallback(() => {
     isCancelledRef.current = true;

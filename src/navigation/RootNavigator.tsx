@@ -37,9 +37,13 @@ export function RootNavigator(): ReactElement {
         screenOptions={{
           headerShown: false,
           title: COMMON_STRINGS.appName,
+          // From iOS 26 a swipe anywhere goes back, which would take over panning and sliders. The edge swipe remains.
+          fullScreenGestureEnabled: false,
           animation: isMotionReduced ? 'fade' : 'default',
         }}
-        screenLayout={({ children }) => <OverlayHost>{children}</OverlayHost>}
+        screenLayout={({ navigation, children }) => (
+          <OverlayHost navigation={navigation}>{children}</OverlayHost>
+        )}
       >
         <Stack.Screen name="SurveyList" component={SurveyListScreen} />
         <Stack.Screen name="SurveyDetail" component={SurveyDetailScreen} />

@@ -1,4 +1,5 @@
 import { File, Paths } from 'expo-file-system';
+import { getInfoAsync } from 'expo-file-system/legacy';
 
 import { createFileSystem } from '../../services/fileSystem';
 import { deleteAllFiles, listFileUris, putFile } from './support/nativeFiles';
@@ -88,12 +89,13 @@ test('getFileSize is null for a missing file', async () => {
 });
 
 test('getDirectorySize is 0 for a missing directory', async () => {
+  getInfoAsync.mockResolvedValueOnce({ exists: false, isDirectory: false });
+
   expect(await fileSystem.getDirectorySize(fileSystem.getDocumentUri('photos'))).toBe(0);
 });
 
-test('getDirectorySize adds up the files', async () => {
-  putFile(photoUri, [1, 2]);
-  putFile(fileSystem.getDocumentUri('photos/b.jpg'), [3]);
+test('getDirectorySize returns the size that the library adds up', async () => {
+  getInfoAsync.mockResolvedValueOnce({ exists: true, isDirectory: true, size: 3 });
 
   expect(await fileSystem.getDirectorySize(fileSystem.getDocumentUri('photos'))).toBe(3);
 });

@@ -133,6 +133,18 @@ test('cancelling closes the progress dialog and shares nothing', async () => {
   expect(fakes.fileSharing.sharedFiles).toEqual([]);
 });
 
+test('the screen is kept awake only while the export runs', async () => {
+  const { fakes } = await renderExport();
+  const resume = pauseNextCall(fakes.fileSystem, 'openWriter');
+
+  await pressButton('書き出す');
+  expect(fakes.wakeLockCount).toBe(1);
+  await resume();
+  await receiveSharedFile(fakes);
+
+  expect(fakes.wakeLockCount).toBe(0);
+});
+
 test('a full disk is explained', async () => {
   const { fakes } = await renderExport();
   fakes.fileSystem.setAvailableBytes(0);

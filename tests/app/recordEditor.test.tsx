@@ -88,6 +88,25 @@ describe('fields', () => {
     expect(screen.getByRole('button', { name: `虫のなかま、${expectedGroup}` })).toBeOnTheScreen();
   });
 
+  test('a second dictionary insect replaces the group that the first one filled', async () => {
+    await renderSavedRecord();
+    await enterText('虫の名前', 'もんしろ');
+    await pressButton(/^モンシロチョウ/);
+
+    await enterText('虫の名前', 'なみはなあ');
+    await pressButton(/^ナミハナアブ/);
+
+    expect(screen.getByRole('button', { name: '虫のなかま、ハエ目' })).toBeOnTheScreen();
+  });
+
+  test('a group that disagrees with the dictionary is corrected by one tap', async () => {
+    await renderSavedRecord({ insectName: 'ナミハナアブ', insectGroup: 'ハチ目' });
+
+    await pressButton('なかまをなおす');
+
+    expect(screen.getByRole('button', { name: '虫のなかま、ハエ目' })).toBeOnTheScreen();
+  });
+
   test('the memo counter counts code points', async () => {
     await renderNewRecord();
 

@@ -126,3 +126,16 @@ test('cancelling the next pick returns to the survey', async () => {
   expect(await waitForSurveyDetail()).toBeOnTheScreen();
   expect(screen.queryByText(NEW_RECORD_TITLE, { includeHiddenElements: true })).toBeNull();
 });
+
+test('the camera continues from a library record that was started from it', async () => {
+  const { fakes } = await renderSurvey([]);
+  await pressButton('とる');
+  fakes.photoPicker.queuePhoto();
+  await pressButton('アルバムからえらぶ');
+  await screen.findByText(NEW_RECORD_TITLE);
+  fakes.photoPicker.queueCancellation();
+
+  await fillAndContinue();
+
+  expect(await screen.findByRole('button', { name: '引きつぎをやめる' })).toBeOnTheScreen();
+});

@@ -152,6 +152,10 @@ describe('iOS', () => {
     expect(purposeKeys.filter((key) => !JAPANESE_TEXT.test(infoPlist[key]))).toEqual([]);
   });
 
+  test('the app adopts the scene life cycle, which the iOS 27 SDK requires', () => {
+    expect(infoPlist).toHaveProperty('UIApplicationSceneManifest');
+  });
+
   test('system controls use Japanese', () => {
     expect(infoPlist).toMatchObject({ CFBundleDevelopmentRegion: 'ja', CFBundleLocalizations: ['ja'] });
   });

@@ -1,9 +1,10 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 
 import { COLORS } from '../../../constants/colors';
 import { DarkScreen } from '../../components/DarkScreen';
 import { OverlayIconButton } from '../../components/OverlayIconButton';
 import { CAMERA_STRINGS } from '../../data/strings/capture';
+import { useAndroidBackButton } from '../../hooks/useAndroidBackButton';
 import { useAppServices } from '../../hooks/useAppRuntime';
 import { useSurvey } from '../../hooks/useSurvey';
 import type { ScreenProps } from '../../navigation/routes';
@@ -18,6 +19,10 @@ export function CameraScreen({ navigation, route: { params: target } }: ScreenPr
   const { permission, requestPermission } = useCameraPermission();
   const shutter = useShutter(target);
   const [hasFailed, setHasFailed] = useState(false);
+
+  // Leaving while a shot is being stored would discard it.
+  useAndroidBackButton(() => undefined, shutter.isBusy);
+  useEffect(() => navigation.setOptions({ gestureEnabled: !shutter.isBusy }), [navigation, shutter.isBusy]);
 
   function openLibrary(): void {
     navigation.navigate('PhotoImport', target);

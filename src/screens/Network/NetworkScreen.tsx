@@ -1,4 +1,4 @@
-import { useLayoutEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import type { InsectField } from '../../../types/models';
 import { IconButton } from '../../components/IconButton';
@@ -19,7 +19,7 @@ import { OrderingProgress } from './OrderingProgress';
 import { useNetworkView } from './useNetworkView';
 import { useSvgRasterizer } from './useSvgRasterizer';
 
-export function NetworkScreen({ navigation, route }: ScreenProps<'Network'>): ReactElement {
+export function NetworkScreen({ route }: ScreenProps<'Network'>): ReactElement {
   const { surveyId } = route.params;
   const runtime = useAppRuntime();
   const dispatch = useAppDispatch();
@@ -31,9 +31,6 @@ export function NetworkScreen({ navigation, route }: ScreenProps<'Network'>): Re
   const view = viewState.status === 'ready' ? viewState.data : null;
   const { exportFile, overlay } = useFileExport();
   const { rasterize, rasterizer } = useSvgRasterizer();
-
-  // From iOS 26 a swipe anywhere goes back, which would take over panning. The edge swipe remains.
-  useLayoutEffect(() => navigation.setOptions({ fullScreenGestureEnabled: false }), [navigation]);
 
   function changeFilter(nextFilter: NetworkFilter): void {
     dispatch(setNetworkFilter({ surveyId, filter: nextFilter }));

@@ -55,5 +55,5 @@ export function SelectionHeader({
 
 const styles = StyleSheet.create({
   header: { gap: SPACING.sm, paddingBottom: SPACING.xs },
-  text: { flexGrow: 1, flexShrink: 1 },
+  text: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -22,8 +22,8 @@ const BANNER_HEIGHT = 52;
 /** The window height that the bars, banners and chips need. The photo gets at most the rest. */
 const RESERVED_HEIGHT = 420;
 
-/** The space between the caret and the keyboard: the footer and one row of completions. */
-const KEYBOARD_CLEARANCE = 150;
+/** The space between the caret and the footer, for one row of completions. */
+const COMPLETION_CLEARANCE = 76;
 
 /** The time banner takes its height from the photo, so that the flower name stays visible below two banners. */
 function getPhotoHeight(windowSize: Size, hasTimeBanner: boolean): number {
@@ -36,10 +36,11 @@ interface EditorBodyProps {
   form: RecordForm;
   fieldScroll: FieldScroll;
   isLocating: boolean;
+  footerHeight: number;
 }
 
 /** The photo and the fields: in one scrolling column, or side by side in a landscape window. */
-export function EditorBody({ form, fieldScroll, isLocating }: EditorBodyProps): ReactElement {
+export function EditorBody({ form, fieldScroll, isLocating, footerHeight }: EditorBodyProps): ReactElement {
   const { DateTimePicker } = useAppServices();
   const { width, height } = useWindowDimensions();
   const { scrollViewRef, trackFields, scrollToField } = fieldScroll;
@@ -72,7 +73,7 @@ export function EditorBody({ form, fieldScroll, isLocating }: EditorBodyProps): 
       <View style={layoutStyles.fill}>
         <KeyboardAwareScrollView
           ref={scrollViewRef}
-          bottomOffset={KEYBOARD_CLEARANCE}
+          bottomOffset={footerHeight + COMPLETION_CLEARANCE}
           keyboardShouldPersistTaps="handled"
         >
           <EditorBanners

@@ -13,6 +13,7 @@ import { FIELD_LABELS } from '../../data/strings/common';
 import { EDITOR_STRINGS } from '../../data/strings/recordEditor';
 import { countCodePoints } from '../../domain/names';
 import { DetailRows } from './DetailRows';
+import { GroupMismatchBanner } from './GroupMismatchBanner';
 import { GroupSection } from './GroupSection';
 import { PositionSection } from './PositionSection';
 import type { FieldScroll } from './useFieldScroll';
@@ -34,10 +35,18 @@ export function EditorFields({
 }: EditorFieldsProps): ReactElement {
   const { values, errors, update } = form;
   const { surveyId, insectGroup } = values;
-  const [initialValues] = useState(values);
+  // A group that one dictionary insect filled is replaced by the next, unlike one that the user chose.
+  const [filledGroup, setFilledGroup] = useState<string | null>(null);
   const carryOver = form.draft.origin?.carryOver;
   const isFlowerCarriedOver = values.flowerName !== '' && values.flowerName === carryOver?.flowerName;
   const isWeatherCarriedOver = values.weather !== 'unknown' && values.weather === carryOver?.weather;
+
+  function fillGroup(displayName: string): void {
+    if (insectGroup === null || insectGroup === filledGroup) {
+      setFilledGroup(displayName);
+      update({ insectGroup: displayName });
+    }
+  }
 
   return (
     <>
@@ -64,8 +73,9 @@ export function EditorFields({
           hint={values.insectName === '' ? EDITOR_STRINGS.insectNameHint : undefined}
           errorMessage={errors.insectName}
           onChangeText={(insectName) => update({ insectName })}
-          onSelectGroup={(displayName) => update({ insectGroup: insectGroup ?? displayName })}
+          onSelectGroup={fillGroup}
         />
+        <GroupMismatchBanner form={form} />
       </View>
       <View style={styles.section}>
         <SectionLabel label={EDITOR_STRINGS.behaviourLabel} />
@@ -91,7 +101,7 @@ export function EditorFields({
           label={EDITOR_STRINGS.memoLabel}
           hint={`${countCodePoints(values.memo)} / ${MAX_MEMO_LENGTH}`}
           placeholder={EDITOR_STRINGS.memoPlaceholder}
-          defaultValue={initialValues.memo}
+          defaultValue={values.memo}
           errorMessage={errors.memo}
           multiline
           onChangeText={(memo) => update({ memo })}

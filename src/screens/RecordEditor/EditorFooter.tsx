@@ -15,14 +15,25 @@ import type { SaveRecord } from './useSaveRecord';
 
 interface EditorFooterProps extends SaveRecord {
   canContinue: boolean;
+  /** Receives the height that the footer covers above the keyboard. */
+  onHeightChange(height: number): void;
 }
 
 /** The save buttons. They stay above the keyboard. */
-export function EditorFooter({ canContinue, save, isSaving, errorMessage }: EditorFooterProps): ReactElement {
+export function EditorFooter({
+  canContinue,
+  onHeightChange,
+  save,
+  isSaving,
+  errorMessage,
+}: EditorFooterProps): ReactElement {
   const { bottom } = useSafeAreaInsets();
   return (
     <KeyboardStickyView offset={{ opened: bottom }} style={[styles.footer, { paddingBottom: bottom }]}>
-      <View style={[layoutStyles.column, styles.content]}>
+      <View
+        style={[layoutStyles.column, styles.content]}
+        onLayout={(event) => onHeightChange(event.nativeEvent.layout.height)}
+      >
         {errorMessage && <Banner tone="error" message={errorMessage} />}
         <ButtonRow>
           {canContinue && (

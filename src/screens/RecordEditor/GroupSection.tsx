@@ -5,6 +5,7 @@ import { COLORS } from '../../../constants/colors';
 import { RADII, SPACING } from '../../../constants/spacing';
 import { AppText } from '../../components/AppText';
 import { cardStyles } from '../../components/Card';
+import { GroupTiles } from '../../components/GroupTiles';
 import { Icon } from '../../components/Icon';
 import { InsectGroupSheet } from '../../components/InsectGroupSheet';
 import { layoutStyles } from '../../components/layoutStyles';
@@ -15,7 +16,6 @@ import { FIELD_LABELS, GROUP_PICKER_STRINGS } from '../../data/strings/common';
 import { EDITOR_STRINGS } from '../../data/strings/recordEditor';
 import { findGroupKey } from '../../domain/names';
 import { FrameInvitation } from './FrameInvitation';
-import { GroupTiles } from './GroupTiles';
 import { SuggestionChips } from './SuggestionChips';
 import type { RecordForm } from './useRecordForm';
 

@@ -1,5 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { COLORS } from '../../../constants/colors';
@@ -31,17 +30,10 @@ interface PhotoViewerProps {
 /** The full-screen photo. Classifying the framed region replaces the form's suggestions. */
 export function PhotoViewer({ form, onClose }: PhotoViewerProps): ReactElement {
   const runtime = useAppRuntime();
-  const navigation = useNavigation();
   const action = useAsyncAction();
   const photoRef = useRef<FramedPhotoHandle>(null);
   const [hasClassified, setHasClassified] = useState(false);
   const { photoPath, insectGroup, suggestions } = form.values;
-
-  // iOS would take a rightward pan for the gesture that leaves the editor.
-  useEffect(() => {
-    navigation.setOptions({ gestureEnabled: false });
-    return () => navigation.setOptions({ gestureEnabled: true });
-  }, [navigation]);
 
   async function classifyRegion(): Promise<void> {
     form.update({ suggestions: await classifyPhoto(runtime, photoPath, photoRef.current?.getRegion()) });

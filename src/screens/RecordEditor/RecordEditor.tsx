@@ -32,6 +32,7 @@ export function RecordEditor({ draft, isLocating }: RecordEditorProps): ReactEle
   const { blockedAction, cancelBlockedAction, leave } = useLeaveGuard(form.isDirty);
   const saveRecord = useSaveRecord(form, { onInvalid: fieldScroll.scrollToField, onSaved: leave });
   const [isDeleting, setIsDeleting] = useState(false);
+  const [footerHeight, setFooterHeight] = useState(0);
   const isNew = draft.origin !== null;
 
   async function discardAndLeave(action: NavigationAction): Promise<void> {
@@ -61,8 +62,8 @@ export function RecordEditor({ draft, isLocating }: RecordEditorProps): ReactEle
         )
       }
     >
-      <EditorBody form={form} fieldScroll={fieldScroll} isLocating={isLocating} />
-      <EditorFooter {...saveRecord} canContinue={isNew} />
+      <EditorBody form={form} fieldScroll={fieldScroll} isLocating={isLocating} footerHeight={footerHeight} />
+      <EditorFooter {...saveRecord} canContinue={isNew} onHeightChange={setFooterHeight} />
       {blockedAction && (
         <ConfirmDialog
           title={isNew ? EDITOR_STRINGS.discardNewTitle : EDITOR_STRINGS.discardEditTitle}

@@ -1,8 +1,13 @@
-import { StackActions, useNavigationState, type NavigationAction } from '@react-navigation/native';
+import {
+  CommonActions,
+  StackActions,
+  useNavigation,
+  useNavigationState,
+  type NavigationAction,
+} from '@react-navigation/native';
 import { Keyboard } from 'react-native';
 
-import type { PhotoSource } from '../../../types/capture';
-import type { Observation } from '../../../types/models';
+import type { CaptureTarget, PhotoSource } from '../../../types/capture';
 import { showToast } from '../../components/ToastHost';
 import { EDITOR_STRINGS } from '../../data/strings/recordEditor';
 import { getCarryOver, TYPED_FIELDS, type TypedField } from '../../domain/recordEdits';
@@ -28,8 +33,7 @@ interface SaveCallbacks {
 }
 
 /** Both actions remove the editor, so the stack does not grow with the number of records. */
-function getContinueAction(source: PhotoSource, observation: Observation): NavigationAction {
-  const target = { surveyId: observation.surveyId, carryOver: getCarryOver(observation) };
+function getContinueAction(source: PhotoSource, target: CaptureTarget): NavigationAction {
   return source === 'camera'
     ? StackActions.popTo('Camera', target)
     : StackActions.replace('PhotoImport', target);
@@ -40,7 +44,9 @@ export function useSaveRecord(form: RecordForm, { onInvalid, onSaved }: SaveCall
   const playHaptic = useHaptics();
   const action = useAsyncAction();
   const survey = useSurvey(form.values.surveyId);
-  const isAboveCamera = useNavigationState((state) => state.routes.at(-2)?.name === 'Camera');
+  const navigation = useNavigation();
+  const previousRoute = useNavigationState((state) => state.routes.at(-2));
+  const cameraRouteKey = previousRoute?.name === 'Camera' ? previousRoute.key : null;
   const { observation, origin } = form.draft;
 
   async function saveAndLeave(mode: SaveMode): Promise<void> {
@@ -48,11 +54,16 @@ export function useSaveRecord(form: RecordForm, { onInvalid, onSaved }: SaveCall
     const isMoved = survey !== null && saved.surveyId !== observation.surveyId;
     playHaptic('success');
     showToast('success', isMoved ? EDITOR_STRINGS.formatSavedTo(survey.name) : EDITOR_STRINGS.saved);
-    onSaved(
-      mode === 'continue' && origin !== null
-        ? getContinueAction(origin.source, saved)
-        : StackActions.pop(isAboveCamera ? 2 : 1),
-    );
+    if (mode === 'finish' || origin === null) {
+      onSaved(StackActions.pop(cameraRouteKey === null ? 1 : 2));
+      return;
+    }
+    const target = { surveyId: saved.surveyId, carryOver: getCarryOver(saved) };
+    if (cameraRouteKey !== null) {
+      // Cancelling the picker returns to this camera, which must continue from the same record.
+      navigation.dispatch({ ...CommonActions.setParams(target), source: cameraRouteKey });
+    }
+    onSaved(getContinueAction(origin.source, target));
   }
 
   function save(mode: SaveMode): void {
