@@ -1,6 +1,6 @@
 import type { Draft } from '../../types/capture';
 import type { SqlConnection } from '../../types/services';
-import { getFirstRow } from './getFirstRow';
+import { getFirstRow } from './queryHelpers';
 
 interface DraftRow {
   surveyId: string;

@@ -2,6 +2,7 @@ import type { Observation, Suggestion } from '../../types/models';
 import type { SqlConnection } from '../../types/services';
 import { buildFilterClause } from './filterClause';
 import { listObservationsByIds } from './observationRepository';
+import { IN_JSON_ARRAY, queryIds } from './queryHelpers';
 
 export interface ObservationWithSuggestions extends Observation {
   suggestions: Suggestion[];
@@ -10,11 +11,11 @@ export interface ObservationWithSuggestions extends Observation {
 /** Returns the record ids of `surveyId` (every survey when null), oldest first. */
 export async function listIdsByTime(sql: SqlConnection, surveyId: string | null): Promise<string[]> {
   const { condition, parameters } = buildFilterClause(surveyId);
-  const rows = await sql.getAll<{ id: string }>(
+  return queryIds(
+    sql,
     `SELECT id FROM observations WHERE ${condition} ORDER BY observed_at_epoch_ms, rowid`,
     parameters,
   );
-  return rows.map((row) => row.id);
 }
 
 /** Returns the existing records among `observationIds`, in that order. */
@@ -28,7 +29,7 @@ export async function listObservationsWithSuggestions(
   }
   const suggestionRows = await sql.getAll<Suggestion & { observationId: string }>(
     `SELECT observation_id AS observationId, rank, label, confidence, model_version AS modelVersion
-     FROM suggestions WHERE observation_id IN (SELECT value FROM json_each(?)) ORDER BY observation_id, rank`,
+     FROM suggestions WHERE observation_id ${IN_JSON_ARRAY} ORDER BY observation_id, rank`,
     [JSON.stringify(observationIds)],
   );
   for (const { observationId, ...suggestion } of suggestionRows) {
@@ -38,6 +39,5 @@ export async function listObservationsWithSuggestions(
 }
 
 export async function getCorrectedIds(sql: SqlConnection): Promise<Set<string>> {
-  const rows = await sql.getAll<{ id: string }>('SELECT id FROM observations WHERE is_corrected');
-  return new Set(rows.map((row) => row.id));
+  return new Set(await queryIds(sql, 'SELECT id FROM observations WHERE is_corrected'));
 }

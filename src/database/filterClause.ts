@@ -2,6 +2,7 @@ import type { NameField, ObservationFilter } from '../../types/models';
 import type { SqlValue } from '../../types/services';
 import { toNameKey } from '../domain/names';
 import { KEY_COLUMNS } from './observationColumns';
+import { IN_JSON_ARRAY } from './queryHelpers';
 
 export interface FilterClause {
   /** A condition on the `observations` table, without the WHERE keyword. */
@@ -28,9 +29,8 @@ export function buildFilterClause(surveyId: string | null, filter: ObservationFi
   if (surveyId !== null) {
     addCondition('survey_id = ?', surveyId);
   }
-  for (const term of toNameKey(filter.searchText ?? '')
-    .split(' ')
-    .filter(Boolean)) {
+  const searchTerms = toNameKey(filter.searchText ?? '').split(' ');
+  for (const term of searchTerms.filter(Boolean)) {
     addCondition(`instr(${SEARCH_EXPRESSION}, ?) > 0`, term);
   }
   if (filter.incompleteField) {
@@ -49,10 +49,10 @@ export function buildFilterClause(surveyId: string | null, filter: ObservationFi
     addCondition(`${LOCAL_DATE_EXPRESSION} <= ?`, filter.endDate);
   }
   if (filter.behaviours?.length) {
-    addCondition('behaviour IN (SELECT value FROM json_each(?))', JSON.stringify(filter.behaviours));
+    addCondition(`behaviour ${IN_JSON_ARRAY}`, JSON.stringify(filter.behaviours));
   }
   if (filter.weathers?.length) {
-    addCondition('weather IN (SELECT value FROM json_each(?))', JSON.stringify(filter.weathers));
+    addCondition(`weather ${IN_JSON_ARRAY}`, JSON.stringify(filter.weathers));
   }
   return { condition: conditions.join(' AND ') || 'TRUE', parameters };
 }

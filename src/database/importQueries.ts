@@ -1,5 +1,6 @@
 import type { SqlConnection } from '../../types/services';
 import type { StoredVersion } from '../domain/archive/mergeRules';
+import { IN_JSON_ARRAY, queryIds } from './queryHelpers';
 
 /** Returns the ids among `observationIds` that no record has and, unless `includesDeleted`, that none has had. */
 export async function listAddableIds(
@@ -7,13 +8,13 @@ export async function listAddableIds(
   observationIds: readonly string[],
   includesDeleted: boolean,
 ): Promise<string[]> {
-  const rows = await sql.getAll<{ value: string }>(
-    `SELECT value FROM json_each(?)
+  return queryIds(
+    sql,
+    `SELECT value AS id FROM json_each(?)
      WHERE value NOT IN (SELECT id FROM observations)
        AND (? OR value NOT IN (SELECT id FROM deleted_observations))`,
     [JSON.stringify(observationIds), Number(includesDeleted)],
   );
-  return rows.map((row) => row.value);
 }
 
 /** Maps the id of each existing record among `observationIds` to its version. */
@@ -24,7 +25,7 @@ export async function getStoredVersions(
   const rows = await sql.getAll<StoredVersion & { id: string }>(
     `SELECT id, survey_id AS surveyId, imported_version AS importedVersion, is_corrected AS isCorrected,
             latitude, longitude
-     FROM observations WHERE id IN (SELECT value FROM json_each(?))`,
+     FROM observations WHERE id ${IN_JSON_ARRAY}`,
     [JSON.stringify(observationIds)],
   );
   return new Map(rows.map((row) => [row.id, row]));
@@ -39,10 +40,9 @@ export function listPhotoPaths(
   sql: SqlConnection,
   observationIds: readonly string[],
 ): Promise<{ id: string; photoPath: string }[]> {
-  return sql.getAll(
-    'SELECT id, photo_path AS photoPath FROM observations WHERE id IN (SELECT value FROM json_each(?))',
-    [JSON.stringify(observationIds)],
-  );
+  return sql.getAll(`SELECT id, photo_path AS photoPath FROM observations WHERE id ${IN_JSON_ARRAY}`, [
+    JSON.stringify(observationIds),
+  ]);
 }
 
 /** Points the record to `photoPath` and lists its previous path, whose thumbnail can remain, for deletion. */
@@ -59,7 +59,7 @@ export async function replacePhotoPath(
 }
 
 export async function removeDeletedIds(sql: SqlConnection, observationIds: readonly string[]): Promise<void> {
-  await sql.run('DELETE FROM deleted_observations WHERE id IN (SELECT value FROM json_each(?))', [
+  await sql.run(`DELETE FROM deleted_observations WHERE id ${IN_JSON_ARRAY}`, [
     JSON.stringify(observationIds),
   ]);
 }

@@ -4,9 +4,9 @@ import type { SqlConnection } from '../../types/services';
 import { findGroupKey } from '../domain/names';
 import { buildNetwork } from '../domain/network/buildNetwork';
 import { buildFilterClause } from './filterClause';
-import { getFirstRow } from './getFirstRow';
 import { getPreferredSpellings } from './nameQueries';
 import { KEY_COLUMNS } from './observationColumns';
+import { getFirstRow } from './queryHelpers';
 
 interface PairRow {
   plantKey: string;

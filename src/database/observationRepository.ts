@@ -1,10 +1,9 @@
 import type { Observation } from '../../types/models';
 import type { SqlConnection, SqlValue } from '../../types/services';
-import { getFirstRow } from './getFirstRow';
 import { OBSERVATION_SELECT_LIST, toColumnValues } from './observationColumns';
+import { getFirstRow, IN_JSON_ARRAY, queryIds } from './queryHelpers';
 
-/** Binds any number of ids as one JSON array, so SQLite's parameter limit does not apply. */
-const ID_CONDITION = 'id IN (SELECT value FROM json_each(?))';
+const ID_CONDITION = `id ${IN_JSON_ARRAY}`;
 
 export function findObservation(sql: SqlConnection, observationId: string): Promise<Observation | null> {
   return getFirstRow<Observation>(sql, `SELECT ${OBSERVATION_SELECT_LIST} FROM observations WHERE id = ?`, [
@@ -77,25 +76,26 @@ export async function listDifferingIds(
 ): Promise<string[]> {
   const values = toColumnValues(fields);
   const differences = Object.keys(values).map((column) => `${column} IS NOT ?`);
-  const rows = await sql.getAll<{ id: string }>(
+  return queryIds(
+    sql,
     `SELECT id FROM observations WHERE (${differences.join(' OR ')}) AND ${ID_CONDITION}`,
     [...Object.values(values), JSON.stringify(observationIds)],
   );
-  return rows.map((row) => row.id);
 }
 
 export async function listIdsWithoutGroup(
   sql: SqlConnection,
   observationIds: readonly string[],
 ): Promise<string[]> {
-  const rows = await sql.getAll<{ id: string }>(
-    `SELECT id FROM observations WHERE insect_group IS NULL AND ${ID_CONDITION}`,
-    [JSON.stringify(observationIds)],
-  );
-  return rows.map((row) => row.id);
+  return queryIds(sql, `SELECT id FROM observations WHERE insect_group IS NULL AND ${ID_CONDITION}`, [
+    JSON.stringify(observationIds),
+  ]);
 }
 
-/** Marks the records as edited on this device. `updated_at` is a merge's version, so it increases even if the clock was set back. */
+/**
+ * Marks the records as edited on this device. `updated_at` is a merge's version, so it increases even if the clock
+ * was set back.
+ */
 export async function markObservationsEdited(
   sql: SqlConnection,
   observationIds: readonly string[],

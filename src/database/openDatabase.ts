@@ -3,8 +3,8 @@ import { CLASSIFIER_LABELS } from '../data/classifierLabels';
 import { STARTUP_STRINGS } from '../data/strings/startup';
 import { AppError } from '../domain/errors';
 import { createDatabase, type Database } from './database';
-import { getFirstRow } from './getFirstRow';
 import { MIGRATIONS } from './migrations';
+import { getFirstRow } from './queryHelpers';
 
 /** An upper limit. With the default of 2 MiB, operations on a large survey read the same index pages repeatedly. */
 const PAGE_CACHE_KIB = 32 * 1024;

@@ -1,4 +1,5 @@
 import type { SqlConnection } from '../../types/services';
+import { IN_JSON_ARRAY } from './queryHelpers';
 
 export async function listPendingDeletions(sql: SqlConnection): Promise<string[]> {
   const rows = await sql.getAll<{ photoPath: string }>(
@@ -20,7 +21,7 @@ export async function removePendingDeletions(
   sql: SqlConnection,
   photoPaths: readonly string[],
 ): Promise<void> {
-  await sql.run('DELETE FROM pending_file_deletions WHERE photo_path IN (SELECT value FROM json_each(?))', [
+  await sql.run(`DELETE FROM pending_file_deletions WHERE photo_path ${IN_JSON_ARRAY}`, [
     JSON.stringify(photoPaths),
   ]);
 }

@@ -1,6 +1,6 @@
 import type { CaptureTarget } from '../../types/capture';
 import type { SqlConnection } from '../../types/services';
-import { getFirstRow } from './getFirstRow';
+import { getFirstRow } from './queryHelpers';
 
 export async function findPendingPick(sql: SqlConnection): Promise<CaptureTarget | null> {
   const row = await getFirstRow<{ contentJson: string }>(

@@ -2,6 +2,7 @@ import type { Observation, ObservationFilter, RecordSortOrder } from '../../type
 import type { SqlConnection } from '../../types/services';
 import { buildFilterClause, LOCAL_DATE_EXPRESSION } from './filterClause';
 import { listObservationsByIds } from './observationRepository';
+import { IN_JSON_ARRAY, queryIds } from './queryHelpers';
 
 export const RECORD_PAGE_SIZE = 60;
 
@@ -50,8 +51,7 @@ export async function listObservationIds(
   filter: ObservationFilter,
 ): Promise<string[]> {
   const { condition, parameters } = buildFilterClause(surveyId, filter);
-  const rows = await sql.getAll<{ id: string }>(`SELECT id FROM observations WHERE ${condition}`, parameters);
-  return rows.map((row) => row.id);
+  return queryIds(sql, `SELECT id FROM observations WHERE ${condition}`, parameters);
 }
 
 async function loadSections(
@@ -63,7 +63,7 @@ async function loadSections(
   const { sectionKey, sectionName } = SORT_ORDER_SQL[request.sortOrder];
   const rows = await sql.getAll<RecordSection & { key: string }>(
     `SELECT ${sectionKey} AS key, ${sectionName} AS name, count(*) AS recordCount FROM observations
-     WHERE ${condition} AND ${sectionKey} IN (SELECT value FROM json_each(?))
+     WHERE ${condition} AND ${sectionKey} ${IN_JSON_ARRAY}
      GROUP BY key, name ORDER BY recordCount DESC, name DESC`,
     [...parameters, JSON.stringify(sectionKeys)],
   );

@@ -1,7 +1,7 @@
 import type { Survey } from '../../types/models';
 import type { SqlConnection } from '../../types/services';
 import { toSurveyNameKey } from '../domain/names';
-import { getFirstRow } from './getFirstRow';
+import { getFirstRow, IN_JSON_ARRAY } from './queryHelpers';
 
 const SELECT_SURVEYS = 'SELECT id, name, created_at AS createdAt, updated_at AS updatedAt FROM surveys';
 
@@ -55,7 +55,7 @@ export async function updateSurveyActivity(
   surveyIds: readonly string[],
   updatedAt: string,
 ): Promise<void> {
-  await sql.run('UPDATE surveys SET updated_at = ? WHERE id IN (SELECT value FROM json_each(?))', [
+  await sql.run(`UPDATE surveys SET updated_at = ? WHERE id ${IN_JSON_ARRAY}`, [
     updatedAt,
     JSON.stringify(surveyIds),
   ]);

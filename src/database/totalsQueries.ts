@@ -1,8 +1,8 @@
 import type { NameField, ObservationFilter } from '../../types/models';
 import type { SqlConnection } from '../../types/services';
 import { buildFilterClause } from './filterClause';
-import { getFirstRow } from './getFirstRow';
 import { KEY_COLUMNS } from './observationColumns';
+import { getFirstRow } from './queryHelpers';
 import { findSurvey } from './surveyRepository';
 
 export interface SurveyTotals {
