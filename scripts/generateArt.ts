@@ -10,6 +10,7 @@ const ASSET_DIRECTORY = path.join(__dirname, '..', 'assets');
 const SPRITE_SCALE = 12;
 const BACKGROUND_SCALE = 6;
 const ICON_EDGE_PX = 1024;
+const SPRITE_EDGE_PX = 32;
 const TRANSPARENT = { r: 0, g: 0, b: 0, alpha: 0 };
 
 async function enlargeSprite(fileName: string, scale: number): Promise<Sharp> {
@@ -24,7 +25,7 @@ async function writePng(image: Sharp, assetPath: string): Promise<void> {
 
 /** Centres the bee on a transparent square of ICON_EDGE_PX. */
 async function createBeeIcon(scale: number): Promise<Sharp> {
-  const margin = (ICON_EDGE_PX - 32 * scale) / 2;
+  const margin = (ICON_EDGE_PX - SPRITE_EDGE_PX * scale) / 2;
   const bee = await enlargeSprite('group-hymenoptera.png', scale);
   return bee.extend({ top: margin, bottom: margin, left: margin, right: margin, background: TRANSPARENT });
 }

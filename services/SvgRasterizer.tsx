@@ -9,7 +9,7 @@ import { parseSvgDocument } from './svgDocument';
 export const RASTERIZE_TIMEOUT_MS = 20_000;
 
 /** A 100 MB bitmap at 4 bytes a pixel. A failed allocation ends the process instead of giving an error. */
-export const MAX_PIXEL_COUNT = 25_000_000;
+const MAX_PIXEL_COUNT = 25_000_000;
 
 function getNativeSizes(pixelSize: Size): { viewSize: Size; outputSize: Size } {
   // Android fits the viewBox to the output size, in pixels. Its view only has to be drawn once.

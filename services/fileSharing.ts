@@ -3,7 +3,7 @@ import { shareAsync } from 'expo-sharing';
 import { Dimensions, Platform } from 'react-native';
 
 import { createEventLoopYielder } from '../src/operations/eventLoop';
-import { writeWithStorageCheck } from '../src/operations/storage';
+import { runWithFileReader, writeWithStorageCheck } from '../src/operations/storage';
 import type { ExportFile, FileSharing, FileSystem } from '../types/services';
 
 const COPY_CHUNK_BYTES = 4 * 1024 * 1024;
@@ -34,18 +34,16 @@ async function pickDirectory(): Promise<Directory | null> {
  */
 async function copyInChunks(fileSystem: FileSystem, sourceUri: string, target: File): Promise<void> {
   const yieldWhenDue = createEventLoopYielder();
-  const reader = await fileSystem.openReader(sourceUri);
-  try {
+  const sizeBytes = await runWithFileReader(fileSystem, sourceUri, async (reader) => {
     for (let offset = 0; offset < reader.sizeBytes; offset += COPY_CHUNK_BYTES) {
       target.write(await reader.read(offset, COPY_CHUNK_BYTES), { append: offset > 0 });
       await yieldWhenDue();
     }
-  } finally {
-    await reader.close();
-  }
+    return reader.sizeBytes;
+  });
   // A document provider may ignore the append mode.
-  if (target.size !== reader.sizeBytes) {
-    throw new Error(`size of ${target.uri} is ${target.size}, expected ${reader.sizeBytes}`);
+  if (target.size !== sizeBytes) {
+    throw new Error(`size of ${target.uri} is ${target.size}, expected ${sizeBytes}`);
   }
 }
 

@@ -17,7 +17,7 @@ async function renderAndRelease(context: ImageManipulatorContext): Promise<Image
 }
 
 /** Android's bilinear filter skips pixels below half scale, which aliases thumbnails and the model's input. */
-function halveTowards(context: ImageManipulatorContext, sourceSize: Size, targetSize: Size): void {
+function downscaleByHalves(context: ImageManipulatorContext, sourceSize: Size, targetSize: Size): void {
   let { width, height } = sourceSize;
   while (width > targetSize.width * 2 && height > targetSize.height * 2) {
     width = Math.ceil(width / 2);
@@ -33,7 +33,7 @@ async function saveJpeg(source: ImageRef, { crop, size, quality }: JpegOptions):
   }
   if (size) {
     if (Platform.OS === 'android') {
-      halveTowards(context, crop ?? source, size);
+      downscaleByHalves(context, crop ?? source, size);
     }
     context.resize({ width: size.width, height: size.height });
   }

@@ -34,7 +34,7 @@ export const ASSET_COMPONENTS: Component[] = [
   ),
 ];
 
-const META = 'Copyright (c) Meta Platforms, Inc. and affiliates.';
+const META_COPYRIGHT = 'Copyright (c) Meta Platforms, Inc. and affiliates.';
 
 /** Code that Gradle and CocoaPods link, or that a package vendors under another licence. npm does not list it. */
 export const NATIVE_COMPONENTS: Component[] = [
@@ -53,7 +53,7 @@ export const NATIVE_COMPONENTS: Component[] = [
   ),
   createComponent('fast_float', 'MIT', 'Copyright (c) The fast_float authors'),
   createComponent('fmt', 'MIT', 'Copyright (c) 2012 - present, Victor Zverovich and {fmt} contributors'),
-  createComponent('Folly, fbjni, SoLoader', 'Apache-2.0', META),
+  createComponent('Folly, fbjni, SoLoader', 'Apache-2.0', META_COPYRIGHT),
   createComponent(
     'Glide',
     'BSD-2-Clause',
@@ -66,7 +66,7 @@ export const NATIVE_COMPONENTS: Component[] = [
     licence: 'Android Software Development Kit License',
     text: 'Copyright Google LLC\n\nUsed on Android under the terms at https://developer.android.com/studio/terms',
   },
-  createComponent('Hermes, Yoga, Fresco', 'MIT', META),
+  createComponent('Hermes, Yoga, Fresco', 'MIT', META_COPYRIGHT),
   createComponent('jpeg-js decoder', 'Apache-2.0', 'Copyright 2011 notmasteryet'),
   createComponent(
     'jpeg-js encoder',

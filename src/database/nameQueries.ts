@@ -1,7 +1,9 @@
 import type { NameField } from '../../types/models';
 import type { SqlConnection } from '../../types/services';
+import { compareStrings } from '../domain/names';
 import { buildFilterClause } from './filterClause';
 import { KEY_COLUMNS, OBSERVATION_COLUMNS } from './observationColumns';
+import { queryIds } from './queryHelpers';
 
 /** One spelling of a name. The spellings of one name share `key`. */
 export interface NameVariant {
@@ -55,7 +57,7 @@ export async function listSurveyNames(
     surveyName.variants.push(variant);
     namesByKey.set(variant.key, surveyName);
   }
-  return [...namesByKey.values()].sort((a, b) => (a.key < b.key ? -1 : 1));
+  return [...namesByKey.values()].sort((a, b) => compareStrings(a.key, b.key));
 }
 
 /** Maps each name key of `field` to its most frequent spelling. */
@@ -76,9 +78,9 @@ export async function listIdsToRename(
   key: string,
   name: string,
 ): Promise<string[]> {
-  const rows = await sql.getAll<{ id: string }>(
+  return queryIds(
+    sql,
     `SELECT id FROM observations WHERE survey_id = ? AND ${KEY_COLUMNS[field]} = ? AND ${OBSERVATION_COLUMNS[field]} <> ?`,
     [surveyId, key, name],
   );
-  return rows.map((row) => row.id);
 }

@@ -9,12 +9,12 @@ import {
   removeRomajiTail,
   type SearchTerm,
 } from './nameMatching';
-import { toNameKey } from './names';
+import { compareStrings, toNameKey } from './names';
 
 export const MAX_CANDIDATE_COUNT = 12;
 
 /** One spelling of a name in a survey. */
-export interface SurveyName {
+interface NameSpelling {
   key: string;
   name: string;
   lastUsedAt: string;
@@ -48,8 +48,8 @@ function getDictionaryCandidates(field: DictionaryField): NameCandidate[] {
 }
 
 /** Keeps the first spelling of each name, with the latest use of any of its spellings. */
-function mergeSpellings(surveyNames: readonly SurveyName[]): Map<string, SurveyName> {
-  const namesByKey = new Map<string, SurveyName>();
+function mergeSpellings(surveyNames: readonly NameSpelling[]): Map<string, NameSpelling> {
+  const namesByKey = new Map<string, NameSpelling>();
   for (const surveyName of surveyNames) {
     const kept = namesByKey.get(surveyName.key) ?? surveyName;
     const lastUsedAt = surveyName.lastUsedAt > kept.lastUsedAt ? surveyName.lastUsedAt : kept.lastUsedAt;
@@ -58,7 +58,7 @@ function mergeSpellings(surveyNames: readonly SurveyName[]): Map<string, SurveyN
   return namesByKey;
 }
 
-function toSurveyCandidate(field: DictionaryField, { key, name }: SurveyName): NameCandidate {
+function toSurveyCandidate(field: DictionaryField, { key, name }: NameSpelling): NameCandidate {
   const entry = findDictionaryEntry(field, name);
   const spellings = entry ? listSpellings(entry) : [name];
   return { key, name, groupKey: entry?.groupKey, source: 'survey', terms: spellings.map(createSearchTerm) };
@@ -68,10 +68,13 @@ function toSurveyCandidate(field: DictionaryField, { key, name }: SurveyName): N
  * Returns the survey's names, latest first, followed by the dictionary's other names. `surveyNames` must list the
  * preferred spelling of each name first.
  */
-export function buildNameIndex(field: DictionaryField, surveyNames: readonly SurveyName[]): NameCandidate[] {
+export function buildNameIndex(
+  field: DictionaryField,
+  surveyNames: readonly NameSpelling[],
+): NameCandidate[] {
   const namesByKey = mergeSpellings(surveyNames);
   const surveyCandidates = [...namesByKey.values()]
-    .sort((a, b) => Number(a.lastUsedAt < b.lastUsedAt) - Number(a.lastUsedAt > b.lastUsedAt))
+    .sort((a, b) => compareStrings(b.lastUsedAt, a.lastUsedAt))
     .map((surveyName) => toSurveyCandidate(field, surveyName));
   return [...surveyCandidates, ...getDictionaryCandidates(field).filter(({ key }) => !namesByKey.has(key))];
 }

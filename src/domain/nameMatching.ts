@@ -2,6 +2,7 @@ import { toNameKey } from './names';
 
 const SMALL_KANA = 'ァィゥェォッャュョヮ';
 const LARGE_KANA = 'アイウエオツヤユヨワ';
+const SMALL_KANA_PATTERN = new RegExp(`[${SMALL_KANA}]`, 'g');
 
 export interface SearchTerm {
   /** The result of `toNameKey`. */
@@ -18,7 +19,7 @@ export function createSearchTerm(text: string): SearchTerm {
   const looseKey = key
     .normalize('NFD')
     .replace(/[\u3099\u309A]/g, '')
-    .replace(/[ァィゥェォッャュョヮ]/g, (kana) => LARGE_KANA.charAt(SMALL_KANA.indexOf(kana)));
+    .replace(SMALL_KANA_PATTERN, (kana) => LARGE_KANA.charAt(SMALL_KANA.indexOf(kana)));
   return { key, looseKey };
 }
 

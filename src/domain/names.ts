@@ -32,6 +32,14 @@ export function toNameKey(text: string): string {
   );
 }
 
+/** Orders by UTF-16 code unit. Unlike `localeCompare`, it gives the same order on every device. */
+export function compareStrings(a: string, b: string): number {
+  if (a === b) {
+    return 0;
+  }
+  return a < b ? -1 : 1;
+}
+
 export function countCodePoints(text: string): number {
   return Array.from(text).length;
 }

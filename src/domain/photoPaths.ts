@@ -1,4 +1,4 @@
-export const PHOTO_DIRECTORY = 'photos';
+const PHOTO_DIRECTORY = 'photos';
 
 /** Returns the path, relative to the documents directory, of the photo named `fileId`. */
 export function buildPhotoPath(fileId: string): string {

@@ -4,7 +4,7 @@ export interface ChangeEvent {
   observationIds: readonly string[];
 }
 
-export type ChangeListener = (event: ChangeEvent) => void;
+type ChangeListener = (event: ChangeEvent) => void;
 
 export interface ChangeEvents {
   emit(event: ChangeEvent): void;

@@ -6,6 +6,7 @@ import { loadNetwork } from '../database/networkQueries';
 import { loadSummary } from '../database/summaryQueries';
 import { getSurvey } from '../database/surveyRepository';
 import { orderNetwork } from '../domain/network/ordering/orderNetwork';
+import { sumValues } from '../domain/numbers';
 import { renderReport } from '../domain/report/renderReport';
 import { createExportFile } from './exportFiles';
 import { createStepProgress, type Progress } from './progress';
@@ -17,7 +18,7 @@ import { writeWithStorageCheck } from './storage';
 const REPORT_SIZE_BYTES = 10 * 1024 * 1024;
 
 function countIncludedRecords(network: Network): number {
-  return network.edges.reduce((sum, edge) => sum + edge.weight, 0);
+  return sumValues(network.edges.map((edge) => edge.weight));
 }
 
 /** Returns the network by insect name, unless the one by group covers more than twice as many records. */

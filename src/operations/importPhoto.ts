@@ -18,6 +18,7 @@ import { classifyPhoto } from './classifyPhoto';
 import { reservePhotoPaths } from './photoCleanup';
 import { writePhoto, writeThumbnail } from './photoFiles';
 import { getTimestamp, type AppRuntime } from './runtime';
+import { runWithFileReader } from './storage';
 
 export interface CameraPhoto {
   source: 'camera';
@@ -31,13 +32,8 @@ function rejectUnreadablePhoto(uri: string, cause: unknown): never {
   throw new AppError(`${uri} is not a readable image`, PHOTO_IMPORT_STRINGS.unreadablePhoto, { cause });
 }
 
-async function readFilePrefix(fileSystem: FileSystem, uri: string): Promise<Uint8Array> {
-  const reader = await fileSystem.openReader(uri);
-  try {
-    return await reader.read(0, METADATA_PREFIX_BYTES);
-  } finally {
-    await reader.close();
-  }
+function readFilePrefix(fileSystem: FileSystem, uri: string): Promise<Uint8Array> {
+  return runWithFileReader(fileSystem, uri, (reader) => reader.read(0, METADATA_PREFIX_BYTES));
 }
 
 async function readMetadata(

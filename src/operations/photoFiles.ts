@@ -3,22 +3,19 @@ import type { DecodedImage, FileSystem, JpegOptions } from '../../types/services
 import { StorageFullError } from '../domain/errors';
 import { getCenterSquare, limitLongEdge } from '../domain/imageSize';
 import { getThumbnailPath } from '../domain/photoPaths';
-import { writeWithStorageCheck } from './storage';
+import { runWithFileReader, writeWithStorageCheck } from './storage';
 
 const PHOTO_QUALITY = 0.85;
 const THUMBNAIL_QUALITY = 0.75;
 
 /** Android reports success for a JPEG that a full disk truncated; such a file lacks the marker FF D9. */
-async function assertJpegEndMarker(fileSystem: FileSystem, uri: string): Promise<void> {
-  const reader = await fileSystem.openReader(uri);
-  try {
+function assertJpegEndMarker(fileSystem: FileSystem, uri: string): Promise<void> {
+  return runWithFileReader(fileSystem, uri, async (reader) => {
     const [firstByte, secondByte] = await reader.read(Math.max(0, reader.sizeBytes - 2), 2);
     if (firstByte !== 0xff || secondByte !== 0xd9) {
       throw new StorageFullError(`${uri} has ${reader.sizeBytes} bytes and no JPEG end marker`);
     }
-  } finally {
-    await reader.close();
-  }
+  });
 }
 
 function writeJpeg(

@@ -1,4 +1,4 @@
-import type { FileSystem } from '../../types/services';
+import type { FileReader, FileSystem } from '../../types/services';
 import { StorageFullError } from '../domain/errors';
 
 /** Free space that a file write must leave for the database journal. */
@@ -34,13 +34,35 @@ export async function writeWithStorageCheck<Result>(
   }
 }
 
-/** Writes `bytes` and verifies the file's size, because a native write can be truncated without an error. */
+/** A full disk can truncate a native write without an error. */
+export async function assertFileSize(
+  fileSystem: FileSystem,
+  uri: string,
+  expectedBytes: number,
+): Promise<void> {
+  const sizeBytes = await fileSystem.getFileSize(uri);
+  if (sizeBytes !== expectedBytes) {
+    throw new StorageFullError(`size of ${uri} is ${sizeBytes}, expected ${expectedBytes}`);
+  }
+}
+
 export function writeVerifiedBytes(fileSystem: FileSystem, uri: string, bytes: Uint8Array): Promise<void> {
   return writeWithStorageCheck(fileSystem, bytes.length, async () => {
     await fileSystem.writeBytes(uri, bytes);
-    const sizeBytes = await fileSystem.getFileSize(uri);
-    if (sizeBytes !== bytes.length) {
-      throw new StorageFullError(`size of ${uri} is ${sizeBytes}, expected ${bytes.length}`);
-    }
+    await assertFileSize(fileSystem, uri, bytes.length);
   });
+}
+
+/** Opens the file at `uri`, runs `task`, and closes the file when `task` settles. */
+export async function runWithFileReader<Result>(
+  fileSystem: FileSystem,
+  uri: string,
+  task: (reader: FileReader) => Promise<Result>,
+): Promise<Result> {
+  const reader = await fileSystem.openReader(uri);
+  try {
+    return await task(reader);
+  } finally {
+    await reader.close();
+  }
 }

@@ -9,6 +9,7 @@ import {
 } from '../../../types/models';
 import { MAX_LATITUDE, MAX_LONGITUDE } from '../location';
 import { toSurveyNameKey } from '../names';
+import { sumValues } from '../numbers';
 import { memoSchema, nameSchema, observerNameSchema, surveyNameSchema } from '../textSchemas';
 import { ArchiveError } from './archiveError';
 import {
@@ -129,7 +130,7 @@ export function parseManifest(bytes: Uint8Array): ArchiveManifest {
   }
   const manifest = parseValue(manifestSchema, json);
   const { surveys, pageCount } = manifest;
-  const recordCount = surveys.reduce((count, survey) => count + survey.recordCount, 0);
+  const recordCount = sumValues(surveys.map((survey) => survey.recordCount));
   if (
     surveys.length > MAX_ARCHIVE_SURVEYS ||
     recordCount > MAX_ARCHIVE_RECORDS ||

@@ -1,5 +1,5 @@
 import type { NetworkNode } from '../../../types/network';
-import { sumValues } from './entropy';
+import { sumValues } from '../numbers';
 import { countFrequencies } from './frequencies';
 import { rescaleToUnitInterval } from './rescale';
 import type { Species } from './species';

@@ -1,10 +1,8 @@
+import { sumValues } from '../numbers';
+
 /** Returns `-p ln p` for `p = count / total`; 0 when `count` is 0. */
 export function getEntropyTerm(count: number, total: number): number {
   return count === 0 ? 0 : (count / total) * Math.log(total / count);
-}
-
-export function sumValues(values: readonly number[]): number {
-  return values.reduce((sum, value) => sum + value, 0);
 }
 
 /** Returns the Shannon entropy of the proportions of `counts`, with natural logarithms. */

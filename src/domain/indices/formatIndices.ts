@@ -1,8 +1,8 @@
 import type { InsectField } from '../../../types/models';
 import type { Network } from '../../../types/network';
 import { INDEX_STRINGS, INDEX_TEXTS } from '../../data/strings/indices';
+import { sumValues } from '../numbers';
 import type { NetworkIndices } from './computeIndices';
-import { sumValues } from './entropy';
 
 export interface IndexDisplay {
   name: string;

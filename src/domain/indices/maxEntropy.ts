@@ -1,4 +1,5 @@
-import { getEntropyTerm, sumValues } from './entropy';
+import { sumValues } from '../numbers';
+import { getEntropyTerm } from './entropy';
 import { countFrequencies } from './frequencies';
 
 /** A row or a column of the table being filled. */
@@ -46,7 +47,7 @@ function assignToEveryCell({ rows, columns }: Block, count: number): void {
 }
 
 /** Adds one visit to a cell unless its row or its column is complete. Returns whether it did. */
-function tryIncrement(row: Margin, column: Margin): boolean {
+function tryIncrementCell(row: Margin, column: Margin): boolean {
   if (row.unassignedCount === 0 || column.unassignedCount === 0) {
     return false;
   }
@@ -57,7 +58,7 @@ function tryIncrement(row: Margin, column: Margin): boolean {
 
 function incrementBlock({ rows, columns }: Block): Cell[] {
   return rows.flatMap((row) =>
-    columns.filter((column) => tryIncrement(row, column)).map((column) => ({ row, column })),
+    columns.filter((column) => tryIncrementCell(row, column)).map((column) => ({ row, column })),
   );
 }
 
@@ -85,7 +86,7 @@ export function computeMaxEntropy(rowTotals: readonly number[], columnTotals: re
   for (let count = 0; unassignedCount > 0; count += 1) {
     incrementedCells = [
       ...(blocksByCount[count] ?? []).flatMap(incrementBlock),
-      ...incrementedCells.filter(({ row, column }) => tryIncrement(row, column)),
+      ...incrementedCells.filter(({ row, column }) => tryIncrementCell(row, column)),
     ];
     unassignedCount -= incrementedCells.length;
     entropy +=

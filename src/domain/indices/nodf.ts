@@ -1,4 +1,4 @@
-import { sumValues } from './entropy';
+import { sumValues } from '../numbers';
 import type { Species } from './species';
 
 function countPairs(count: number): number {

@@ -1,5 +1,6 @@
 import { INSECT_GROUP_KEYS, type InsectGroupKey } from '../../../types/models';
 import type { Network, NetworkEdge, NetworkNode } from '../../../types/network';
+import { compareStrings } from '../names';
 
 /** The records that share a flower, an insect and a group. An empty key means that the name is missing. */
 export interface PairCount {
@@ -47,7 +48,7 @@ function buildNodes(
     name: spellings.get(key) ?? key,
     recordCount: sumRecordCounts(nodePairs),
     groupKey: field === 'insectKey' ? findMostFrequentGroup(nodePairs) : null,
-  })).sort((a, b) => b.recordCount - a.recordCount || (a.key < b.key ? -1 : 1));
+  })).sort((a, b) => b.recordCount - a.recordCount || compareStrings(a.key, b.key));
 }
 
 function buildEdges(

@@ -60,13 +60,13 @@ export function measureRows(nodes: readonly NetworkNode[], options: ColumnOption
   });
 }
 
-/** Returns the node of `row`, whose circle and label together are centred on `centreY`. */
-export function positionRow(row: Row, centreY: number, { side, labelPlacement }: ColumnOptions): LayoutNode {
+/** Returns the node of `row`, whose circle and label together are centred on `centerY`. */
+export function positionRow(row: Row, centerY: number, { side, labelPlacement }: ColumnOptions): LayoutNode {
   const { node, x, radius, lines } = row;
   const width = Math.max(...lines.map(estimateTextWidth));
   const height = lines.length * LABEL_LINE_HEIGHT;
   const offset = radius + LABEL_GAPS[labelPlacement];
-  const y = labelPlacement === 'below' ? centreY - (LABEL_GAPS.below + height) / 2 : centreY;
+  const y = labelPlacement === 'below' ? centerY - (LABEL_GAPS.below + height) / 2 : centerY;
   const bounds =
     labelPlacement === 'below'
       ? { x: x - width / 2, y: y + offset, width, height }

@@ -4,7 +4,7 @@ import type { LayoutEdge } from './layoutTypes';
 // An edge is a cubic Bézier curve that leaves and enters its nodes horizontally. Both control points lie midway
 // between the columns, so two curves cross exactly when straight lines would.
 
-export function roundCoordinate(value: number): number {
+export function roundSvgNumber(value: number): number {
   return Math.round(value * 100) / 100;
 }
 
@@ -15,7 +15,7 @@ export function getPathData({ plant, insect }: LayoutEdge): string {
     (plant.x + insect.x) / 2,
     insect.x,
     insect.y,
-  ].map(roundCoordinate);
+  ].map(roundSvgNumber);
   return `M${startX} ${startY}C${middleX} ${startY} ${middleX} ${endY} ${endX} ${endY}`;
 }
 

@@ -54,6 +54,11 @@ export function listFilterConditions(
   return conditions;
 }
 
-export function isFilterActive(filter: NetworkFilter): boolean {
-  return listFilterConditions(filter, String).length > 0;
+export function isFilterActive({
+  startDate,
+  endDate,
+  behaviours = [],
+  weathers = [],
+}: NetworkFilter): boolean {
+  return Boolean(startDate || endDate) || behaviours.length > 0 || weathers.length > 0;
 }

@@ -1,4 +1,5 @@
 import type { NetworkEdge } from '../../../types/network';
+import { sumValues } from '../numbers';
 import { measureRows, positionRow, type ColumnOptions, type Row } from './column';
 import type { LayoutNode, NetworkLayout } from './layoutTypes';
 import type { OrderedNetwork } from './ordering/orderNetwork';
@@ -19,7 +20,7 @@ export interface LayoutFrame {
 }
 
 function sumHeights(rows: readonly Row[]): number {
-  return rows.reduce((sum, row) => sum + row.height, 0);
+  return sumValues(rows.map((row) => row.height));
 }
 
 /**
@@ -51,7 +52,7 @@ function stackRows(
   shares: number[],
   height: number,
 ): Map<number, LayoutNode> {
-  const spareHeightPerShare = (height - sumHeights(rows)) / shares.reduce((a, b) => a + b, 0);
+  const spareHeightPerShare = (height - sumHeights(rows)) / sumValues(shares);
   const nodes = new Map<number, LayoutNode>();
   let top = VERTICAL_MARGIN;
   for (const nodeIndex of order) {

@@ -7,7 +7,7 @@ export type Side = 'plant' | 'insect';
 /** `below` suits a few edges on a narrow frame. `beside` keeps labels outside the area that edges cross. */
 export type LabelPlacement = 'below' | 'beside';
 
-export interface Label {
+interface Label {
   lines: string[];
   bounds: Rect;
 }

@@ -3,6 +3,7 @@ import { INSECT_GROUP_KEYS } from '../../../types/models';
 import type { NetworkNode } from '../../../types/network';
 import { LABELS_BY_KEY } from '../../data/classifierLabels';
 import { NETWORK_STRINGS } from '../../data/strings/network';
+import { getValueRange } from '../numbers';
 import { estimateTextWidth } from './labelText';
 import type { NetworkLayout } from './layoutTypes';
 import { getInsectColor } from './scales';
@@ -18,10 +19,6 @@ interface LegendItem {
   buildSymbol(x: number, y: number): Shape;
 }
 
-function getRange(counts: readonly number[]): [number, number] {
-  return [counts.reduce((a, b) => Math.min(a, b)), counts.reduce((a, b) => Math.max(a, b))];
-}
-
 function buildCircleItem(text: string, fill: string): LegendItem {
   return {
     text,
@@ -33,8 +30,8 @@ function buildCircleItem(text: string, fill: string): LegendItem {
 }
 
 function listScaleItems({ plants, insects, edges }: NetworkLayout): LegendItem[] {
-  const weightRange = getRange(edges.map((edge) => edge.weight));
-  const countRange = getRange([...plants, ...insects].map((node) => node.recordCount));
+  const weightRange = getValueRange(edges.map((edge) => edge.weight));
+  const countRange = getValueRange([...plants, ...insects].map((node) => node.recordCount));
   return [
     {
       text: NETWORK_STRINGS.formatWidthLegend(...weightRange),
@@ -63,6 +60,7 @@ export function buildLegend(layout: NetworkLayout, top: number): { shapes: Shape
   const shapes: Shape[] = [];
   let rowCount = 0;
   for (const items of [listScaleItems(layout), colorItems]) {
+    // No item fits at this position, so each list starts a new row.
     let x = Infinity;
     for (const { text, buildSymbol } of items) {
       const width = SYMBOL_WIDTH + estimateTextWidth(text);

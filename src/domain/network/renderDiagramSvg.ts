@@ -3,7 +3,7 @@ import { FONT_FAMILIES } from '../../../constants/fonts';
 import type { Size } from '../../../types/services';
 import { NETWORK_STRINGS } from '../../data/strings/network';
 import { escapeMarkup } from '../escapeMarkup';
-import { roundCoordinate } from './edgeCurve';
+import { roundSvgNumber } from './edgeCurve';
 import { LABEL_FONT_SIZE, wrapName } from './labelText';
 import type { NetworkLayout, Slice } from './layoutTypes';
 import { buildLegend } from './legendShapes';
@@ -40,14 +40,14 @@ function serializeShape(shape: Shape): string {
   const attributes = Object.entries(shape.attributes).map(([name, value]) => {
     const svgName = name.replace(/[A-Z]/g, (letter) => `-${letter.toLowerCase()}`);
     const fallback = name === 'fontFamily' ? ', sans-serif' : '';
-    return `${svgName}="${typeof value === 'number' ? roundCoordinate(value) : value}${fallback}"`;
+    return `${svgName}="${typeof value === 'number' ? roundSvgNumber(value) : value}${fallback}"`;
   });
   const content = shape.tag === 'text' ? escapeMarkup(shape.text) : '';
   return `<${shape.tag} ${attributes.join(' ')}>${content}</${shape.tag}>`;
 }
 
 function buildBlankBand(width: number, top: number, bottom: number): Shape {
-  const [y, height] = [top, bottom - top].map(roundCoordinate);
+  const [y, height] = [top, bottom - top].map(roundSvgNumber);
   return { tag: 'path', attributes: { d: `M0 ${y}h${width}v${height}H0z`, fill: COLORS.surface } };
 }
 

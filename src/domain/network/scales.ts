@@ -1,15 +1,16 @@
 import { COLORS, GROUP_COLORS } from '../../../constants/colors';
 import type { InsectGroupKey } from '../../../types/models';
+import { getValueRange } from '../numbers';
 
-export const EDGE_WIDTH_RANGE = { min: 1, max: 8 } as const;
-export const NODE_RADIUS_RANGE = { min: 6, max: 30 } as const;
+const EDGE_WIDTH_RANGE = { min: 1, max: 8 } as const;
+const NODE_RADIUS_RANGE = { min: 6, max: 30 } as const;
 
 export type Scale = (count: number) => number;
 
 /** Maps the smallest of `values` to `range.min` and the largest to `range.max`; equal values to the middle. */
 function createLinearScale(values: readonly number[], range: { min: number; max: number }): Scale {
-  const minValue = values.reduce((a, b) => Math.min(a, b), Infinity);
-  const span = values.reduce((a, b) => Math.max(a, b), -Infinity) - minValue;
+  const [minValue, maxValue] = getValueRange(values);
+  const span = maxValue - minValue;
   return (value) => range.min + (range.max - range.min) * (span > 0 ? (value - minValue) / span : 0.5);
 }
 

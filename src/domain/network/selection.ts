@@ -5,7 +5,7 @@ import type { LayoutEdge, Side } from './layoutTypes';
 /** Name keys, which stay valid when the records change. One key selects a node, and both select an edge. */
 export type Selection = Partial<Record<Side, string>>;
 
-export interface Partner {
+interface Partner {
   node: NetworkNode;
   weight: number;
 }

@@ -1,5 +1,6 @@
 import { COLORS, GROUP_COLORS } from '../../../constants/colors';
 import { FONT_FAMILIES } from '../../../constants/fonts';
+import { clamp } from '../panZoom';
 import { getPathData } from './edgeCurve';
 import { LABEL_FONT_SIZE, LABEL_LINE_HEIGHT } from './labelText';
 import type { LabelPlacement, LayoutEdge, LayoutNode, Slice } from './layoutTypes';
@@ -59,7 +60,7 @@ export function buildText(
 
 /** Edges become more transparent as their number grows, so that single edges stay visible in a dense network. */
 export function getEdgeOpacity(edgeCount: number): number {
-  return Math.min(0.8, Math.max(0.4, 9 / Math.sqrt(edgeCount)));
+  return clamp(9 / Math.sqrt(edgeCount), 0.4, 0.8);
 }
 
 /** Returns one path per colour and width, thinnest first, because each element is a native view on a phone. */

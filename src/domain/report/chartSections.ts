@@ -2,8 +2,8 @@ import { COLORS } from '../../../constants/colors';
 import { NETWORK_STRINGS } from '../../data/strings/network';
 import { REPORT_STRINGS } from '../../data/strings/report';
 import { SUMMARY_STRINGS } from '../../data/strings/summary';
-import { sumValues } from '../indices/entropy';
 import { getInsectColor } from '../network/scales';
+import { sumValues } from '../numbers';
 import {
   buildDayColumns,
   buildHourColumns,

@@ -15,7 +15,8 @@ const RIGHT_SPRITES: SpriteName[] = ['lepidoptera', 'flowerYellow'];
 
 function formatPeriod(days: readonly DayCount[]): string {
   const dates = days.map((day) => formatFullDate(day.date));
-  const [startDate = '', endDate = ''] = [dates[0], dates.at(-1)];
+  const startDate = dates[0] ?? '';
+  const endDate = dates.at(-1) ?? '';
   return dates.length > 1 ? REPORT_STRINGS.formatPeriod(startDate, endDate, dates.length) : startDate;
 }
 

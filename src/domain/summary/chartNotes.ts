@@ -1,4 +1,5 @@
 import { SUMMARY_STRINGS } from '../../data/strings/summary';
+import { sumValues } from '../numbers';
 import type { NameCount, SurveySummary } from './surveySummary';
 
 /** The sentence under each chart, about records that it omits or may misplace; null when there are none. */
@@ -19,7 +20,7 @@ export function buildChartNotes({
   unconfirmedTimeCount,
 }: SurveySummary): ChartNotes {
   const countUnnamedRecords = (counts: readonly NameCount[]): number =>
-    counts.reduce((remaining, count) => remaining - count.recordCount, totals.recordCount);
+    totals.recordCount - sumValues(counts.map((count) => count.recordCount));
   return {
     groups:
       groups.length === 0

@@ -2,6 +2,7 @@ import { strFromU8 } from 'fflate';
 
 import type { FileReader } from '../../../types/services';
 import { ArchiveError } from '../archive/archiveError';
+import { assertSignature, LOCAL_HEADER, readView } from './zipFormat';
 
 // fflate reads a central directory only from a file that is wholly in memory. The field offsets follow sections
 // 4.3 and 4.5.3 of PKWARE's APPNOTE.TXT.
@@ -10,15 +11,10 @@ import { ArchiveError } from '../archive/archiveError';
 export const MAX_ZIP_ENTRIES = 250_000;
 const MAX_DIRECTORY_BYTES = 96 * 1024 * 1024;
 
-export const LOCAL_HEADER = { signature: 0x04034b50, length: 30 };
 const DIRECTORY_HEADER = { signature: 0x02014b50, length: 46 };
 const END_RECORD = { signature: 0x06054b50, length: 22 };
 const ZIP64_END_RECORD = { signature: 0x06064b50, length: 56 };
 const ZIP64_LOCATOR = { signature: 0x07064b50, length: 20 };
-
-// Compression methods.
-export const STORED = 0;
-export const DEFLATED = 8;
 
 const MAX_COMMENT_BYTES = 0xffff;
 const ZIP64_EXTRA_ID = 1;
@@ -45,25 +41,6 @@ interface DirectoryLocation {
 
 function getUint64(view: DataView, offset: number): number {
   return view.getUint32(offset, true) + view.getUint32(offset + 4, true) * 2 ** 32;
-}
-
-export async function readRange(reader: FileReader, offset: number, length: number): Promise<Uint8Array> {
-  if (offset + length > reader.sizeBytes) {
-    throw new ArchiveError('damaged', `range ${offset}+${length} exceeds the file size ${reader.sizeBytes}`);
-  }
-  return length === 0 ? new Uint8Array(0) : reader.read(offset, length);
-}
-
-export async function readView(reader: FileReader, offset: number, length: number): Promise<DataView> {
-  const bytes = await readRange(reader, offset, length);
-  return new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
-}
-
-export function assertSignature(view: DataView, offset: number, expectedSignature: number): void {
-  const signature = view.getUint32(offset, true);
-  if (signature !== expectedSignature) {
-    throw new ArchiveError('damaged', `signature is ${signature}, expected ${expectedSignature}`);
-  }
 }
 
 async function locateDirectory(reader: FileReader): Promise<DirectoryLocation> {

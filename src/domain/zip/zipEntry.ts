@@ -3,15 +3,8 @@ import { Inflate } from 'fflate';
 
 import type { FileReader } from '../../../types/services';
 import { ArchiveError } from '../archive/archiveError';
-import {
-  assertSignature,
-  DEFLATED,
-  LOCAL_HEADER,
-  readRange,
-  readView,
-  STORED,
-  type ZipEntry,
-} from './zipDirectory';
+import type { ZipEntry } from './zipDirectory';
+import { assertSignature, DEFLATED, LOCAL_HEADER, readRange, readView, STORED } from './zipFormat';
 
 /** DEFLATE expands at most about 1,000 times, so one chunk yields at most 16 MiB before the size is checked. */
 const INFLATE_CHUNK_BYTES = 16 * 1024;

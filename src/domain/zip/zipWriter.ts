@@ -1,15 +1,15 @@
 import { buf as computeCrc } from 'crc-32';
 import { Zip, type ZipInputFile } from 'fflate';
 
-import { STORED } from './zipDirectory';
+import { STORED } from './zipFormat';
 
 export type WriteChunk = (chunk: Uint8Array) => Promise<void>;
 
 /** Await each call before the next. */
 export interface ZipWriter {
   addBytes(name: string, bytes: Uint8Array): Promise<void>;
-  /** Adds an entry whose content is the chunks that `produce` writes. */
-  addStream(name: string, produce: (write: WriteChunk) => Promise<void>): Promise<void>;
+  /** Adds an entry whose content is the chunks that `produceChunks` writes. */
+  addStream(name: string, produceChunks: (write: WriteChunk) => Promise<void>): Promise<void>;
   /** Writes the central directory. */
   finish(): Promise<void>;
 }
@@ -33,11 +33,11 @@ export function createZipWriter(write: WriteChunk): ZipWriter {
     }
   }
 
-  const addStream: ZipWriter['addStream'] = async (name, produce) => {
+  const addStream: ZipWriter['addStream'] = async (name, produceChunks) => {
     // ZipPassThrough does the same, but its checksum takes nearly twice as long without a JIT.
     const entry: ZipInputFile = { filename: name, compression: STORED, size: 0, crc: 0 };
     zip.add(entry);
-    await produce((chunk) => {
+    await produceChunks((chunk) => {
       entry.size += chunk.length;
       entry.crc = computeCrc(chunk, entry.crc);
       entry.ondata?.(null, chunk as Uint8Array<ArrayBuffer>, false);

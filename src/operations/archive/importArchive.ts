@@ -1,6 +1,7 @@
 import type { AppServices } from '../../../types/services';
 import { listAddableIds, listPhotoPaths } from '../../database/importQueries';
 import type { ArchiveReader } from '../../domain/archive/archiveReader';
+import { sumValues } from '../../domain/numbers';
 import { buildPhotoPath, getThumbnailPath } from '../../domain/photoPaths';
 import { reservePhotoPaths } from '../photoCleanup';
 import { writeThumbnail } from '../photoFiles';
@@ -41,10 +42,7 @@ async function storePhotos(
   progress: Progress,
 ): Promise<void> {
   const photos = [...newPhotoPaths].filter(([id]) => photoSizes.get(id) !== null);
-  const requiredBytes = photos.reduce(
-    (sum, [id]) => sum + (photoSizes.get(id) ?? 0) + ESTIMATED_RECORD_BYTES,
-    0,
-  );
+  const requiredBytes = sumValues(photos.map(([id]) => (photoSizes.get(id) ?? 0) + ESTIMATED_RECORD_BYTES));
   await writeWithStorageCheck(services.fileSystem, requiredBytes, async () => {
     for (const [index, [id, photoPath]] of photos.entries()) {
       await progress.report(index / photos.length);
@@ -61,9 +59,8 @@ async function listRepairableIds(
 ): Promise<string[]> {
   const { fileSystem } = runtime.services;
   const repairableIds: string[] = [];
-  for (const { id, photoPath } of await runtime.database.read((sql) =>
-    listPhotoPaths(sql, [...photoSizes.keys()]),
-  )) {
+  const storedPhotos = await runtime.database.read((sql) => listPhotoPaths(sql, [...photoSizes.keys()]));
+  for (const { id, photoPath } of storedPhotos) {
     await progress.report(0);
     if (
       photoSizes.get(id) !== null &&

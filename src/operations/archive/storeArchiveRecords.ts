@@ -34,7 +34,7 @@ export interface StoredRecords {
   createdSurveys: CreatedSurvey[];
 }
 
-async function storeDetails(sql: SqlConnection, record: ArchiveRecord): Promise<void> {
+async function storeSuggestionsAndCorrectionFlag(sql: SqlConnection, record: ArchiveRecord): Promise<void> {
   await replaceSuggestions(sql, record.id, record.suggestions);
   if (record.isCorrected) {
     await markCorrected(sql, record.id);
@@ -72,7 +72,7 @@ export async function storeArchiveRecords(
     const surveyId = target.mode === 'merge' ? target.surveyId : record.surveyId;
     await restoreSurveyOnce(surveyId);
     await insertObservation(sql, { ...record, surveyId, photoPath }, record.updatedAt);
-    await storeDetails(sql, record);
+    await storeSuggestionsAndCorrectionFlag(sql, record);
     keptPhotoPaths.push(photoPath);
     stored.addedIds.push(record.id);
     stored.changedSurveyIds.add(surveyId);
@@ -87,7 +87,7 @@ export async function storeArchiveRecords(
     const shouldReplace = shouldReplaceRecord(version, record);
     if (shouldReplace) {
       await updateImportedRow(sql, record.id, getReplacedFields(record, includesLocation));
-      await storeDetails(sql, record);
+      await storeSuggestionsAndCorrectionFlag(sql, record);
     }
     if (photoPath) {
       await replacePhotoPath(sql, record.id, photoPath);

@@ -5,8 +5,8 @@ import { getSettings } from '../../database/settingsRepository';
 import { getSurvey } from '../../database/surveyRepository';
 import { countObservations } from '../../database/totalsQueries';
 import { MAX_ARCHIVE_RECORDS, MAX_ARCHIVE_SURVEYS } from '../../domain/archive/archiveLayout';
-import { listScopeSurveys } from './recordPages';
 import type { ExportExtension } from '../exportFiles';
+import { listScopeSurveys } from './recordPages';
 
 export const EXPORT_FORMATS = ['records', 'archive', 'matrix', 'darwinCore'] as const;
 

@@ -16,10 +16,10 @@ export interface RecordPages {
   surveyId: string | null;
   surveys: Survey[];
   includesLocation: boolean;
-  /** Calls `visit` for each page, oldest first, with the part of `progress` that belongs to the page. */
+  /** Calls `visitPage` for each page, oldest first, with the part of `progress` that belongs to the page. */
   forEachPage(
     progress: Progress,
-    visit: (records: ObservationWithSuggestions[], pageProgress: Progress) => Promise<void>,
+    visitPage: (records: ObservationWithSuggestions[], pageProgress: Progress) => Promise<void>,
   ): Promise<void>;
 }
 
@@ -43,14 +43,14 @@ export async function openRecordPages(
     surveyId,
     surveys,
     includesLocation,
-    async forEachPage(progress, visit) {
+    async forEachPage(progress, visitPage) {
       for (let start = 0; start < recordCount; start += RECORDS_PER_PAGE) {
         const end = Math.min(start + RECORDS_PER_PAGE, recordCount);
         await progress.report(start / recordCount);
         const records = await database.read((sql) =>
           listObservationsWithSuggestions(sql, observationIds.slice(start, end)),
         );
-        await visit(
+        await visitPage(
           includesLocation ? records : records.map((record) => ({ ...record, ...NO_LOCATION })),
           createStepProgress(progress, start / recordCount, end / recordCount),
         );

@@ -23,6 +23,9 @@ import { writeFileInChunks } from './writeFileInChunks';
 
 /** A record's JSON, CSV row and ZIP headers. */
 const ESTIMATED_RECORD_BYTES = 2048;
+// The progress fractions at which the size estimate and the photos are complete. The CSV takes the rest.
+const ESTIMATE_END = 0.03;
+const PHOTOS_END = 0.97;
 
 interface WrittenRecords {
   pageCount: number;
@@ -99,17 +102,32 @@ export async function writeArchive(
   progress: Progress,
 ): Promise<void> {
   const { fileSystem } = runtime.services;
-  const estimatedBytes = await estimateArchiveBytes(fileSystem, pages, createStepProgress(progress, 0, 0.03));
+  const estimatedBytes = await estimateArchiveBytes(
+    fileSystem,
+    pages,
+    createStepProgress(progress, 0, ESTIMATE_END),
+  );
 
   await writeFileInChunks(fileSystem, uri, estimatedBytes, async (write) => {
     const zip = createZipWriter(write);
-    const written = await addRecordsAndPhotos(runtime, zip, pages, createStepProgress(progress, 0.03, 0.97));
+    const written = await addRecordsAndPhotos(
+      runtime,
+      zip,
+      pages,
+      createStepProgress(progress, ESTIMATE_END, PHOTOS_END),
+    );
     const columns = {
       ...RECORD_COLUMNS,
       photo_file: ({ id }: CsvRecord) => (written.idsWithoutPhoto.has(id) ? null : getExportedPhotoName(id)),
     };
     await zip.addStream(CSV_ENTRY, (writeEntry) =>
-      writeRecordCsv(runtime.database, pages, columns, writeEntry, createStepProgress(progress, 0.97, 1)),
+      writeRecordCsv(
+        runtime.database,
+        pages,
+        columns,
+        writeEntry,
+        createStepProgress(progress, PHOTOS_END, 1),
+      ),
     );
     const manifest: ArchiveManifest = {
       format: ARCHIVE_FORMAT,

@@ -8,7 +8,7 @@ import type { WriteChunk } from '../../domain/zip/zipWriter';
 import type { Progress } from '../progress';
 import type { RecordPages } from './recordPages';
 
-function respellName(spellings: Map<string, string>, name: string): string {
+function getPreferredSpelling(spellings: Map<string, string>, name: string): string {
   return spellings.get(toNameKey(name)) ?? name;
 }
 
@@ -33,9 +33,9 @@ export async function writeRecordCsv(
       buildCsvRow(columns, {
         ...record,
         surveyName: surveyNames.get(record.surveyId) ?? '',
-        flowerName: respellName(spellings.flowerName, record.flowerName),
-        insectGroup: record.insectGroup && respellName(spellings.insectGroup, record.insectGroup),
-        insectName: respellName(spellings.insectName, record.insectName),
+        flowerName: getPreferredSpelling(spellings.flowerName, record.flowerName),
+        insectGroup: record.insectGroup && getPreferredSpelling(spellings.insectGroup, record.insectGroup),
+        insectName: getPreferredSpelling(spellings.insectName, record.insectName),
       }),
     );
     return write(encodeCsvRows(rows));

@@ -1,29 +1,25 @@
 import type { FileSystem } from '../../../types/services';
 import type { WriteChunk } from '../../domain/zip/zipWriter';
-import { StorageFullError } from '../../domain/errors';
-import { writeWithStorageCheck } from '../storage';
+import { assertFileSize, writeWithStorageCheck } from '../storage';
 
-/** Writes the chunks of `produce` to `uri`, if `estimatedBytes` fit on the disk, and verifies the file's size. */
+/** Writes the chunks of `produceChunks` to `uri`, if `estimatedBytes` fit on the disk, and verifies the file's size. */
 export function writeFileInChunks(
   fileSystem: FileSystem,
   uri: string,
   estimatedBytes: number,
-  produce: (write: WriteChunk) => Promise<void>,
+  produceChunks: (write: WriteChunk) => Promise<void>,
 ): Promise<void> {
   return writeWithStorageCheck(fileSystem, estimatedBytes, async () => {
     const writer = await fileSystem.openWriter(uri);
     let writtenBytes = 0;
     try {
-      await produce((chunk) => {
+      await produceChunks((chunk) => {
         writtenBytes += chunk.length;
         return writer.write(chunk);
       });
     } finally {
       await writer.close();
     }
-    const sizeBytes = await fileSystem.getFileSize(uri);
-    if (sizeBytes !== writtenBytes) {
-      throw new StorageFullError(`size of ${uri} is ${sizeBytes}, expected ${writtenBytes}`);
-    }
+    await assertFileSize(fileSystem, uri, writtenBytes);
   });
 }

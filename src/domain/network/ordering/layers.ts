@@ -25,7 +25,7 @@ export function updatePositions(layer: Layer): void {
 }
 
 /** `partnerLists[n]` holds the partners of node n. Returns the vertex of each node. */
-function mergeTwins(partnerLists: number[][]): Vertex[] {
+function mergeEquivalentNodes(partnerLists: number[][]): Vertex[] {
   const verticesByPartners = new Map<string, Vertex>();
   return partnerLists.map((partners, nodeIndex) => {
     const key = partners.sort((a, b) => a - b).join();
@@ -35,7 +35,8 @@ function mergeTwins(partnerLists: number[][]): Vertex[] {
       neighbours: [],
       position: verticesByPartners.size,
     };
-    vertex.size = vertex.nodeIndexes.push(nodeIndex);
+    vertex.nodeIndexes.push(nodeIndex);
+    vertex.size += 1;
     verticesByPartners.set(key, vertex);
     return vertex;
   });
@@ -48,8 +49,8 @@ export function buildLayers({ plants, insects, edges }: Network): Layers {
     plantPartners[plantIndex]?.push(insectIndex);
     insectPartners[insectIndex]?.push(plantIndex);
   }
-  const plantVertices = mergeTwins(plantPartners);
-  const insectVertices = mergeTwins(insectPartners);
+  const plantVertices = mergeEquivalentNodes(plantPartners);
+  const insectVertices = mergeEquivalentNodes(insectPartners);
   for (const { plantIndex, insectIndex } of edges) {
     const plant = plantVertices[plantIndex];
     const insect = insectVertices[insectIndex];

@@ -1,4 +1,6 @@
 import type { Network } from '../../../../types/network';
+import { sumValues } from '../../numbers';
+import { clamp } from '../../panZoom';
 import { createRandom } from '../random';
 import { getBarycentre, siftLayer, sortLayer } from './heuristics';
 import { buildLayers, countCrossings, updatePositions, type Layers } from './layers';
@@ -23,8 +25,8 @@ interface Candidate extends Layers {
 }
 
 /** Shuffles the plants, then alternately sorts each layer by the barycentres of its partners. */
-function createCandidate(layers: Layers, random: () => number): Candidate {
-  sortLayer(layers.plants, random);
+function createCandidate(layers: Layers, getRandomValue: () => number): Candidate {
+  sortLayer(layers.plants, getRandomValue);
   for (let sweepIndex = 0; sweepIndex < SWEEP_COUNT; sweepIndex += 1) {
     sortLayer(layers.insects, getBarycentre);
     sortLayer(layers.plants, getBarycentre);
@@ -69,23 +71,20 @@ export async function orderNetwork(
   reportProgress?: (fraction: number) => Promise<void>,
 ): Promise<OrderedNetwork> {
   const layers = buildLayers(network);
-  const edgeCount = layers.plants.reduce((sum, plant) => sum + plant.neighbours.length, 0);
-  const startCount = Math.min(
-    Math.max(Math.round(START_BUDGET / edgeCount), MIN_START_COUNT),
-    MAX_START_COUNT,
-  );
-  const random = createRandom(0);
-  const finalists = Array.from({ length: startCount }, () => createCandidate(layers, random))
+  const edgeCount = sumValues(layers.plants.map((plant) => plant.neighbours.length));
+  const startCount = clamp(Math.round(START_BUDGET / edgeCount), MIN_START_COUNT, MAX_START_COUNT);
+  const getRandomValue = createRandom(0);
+  const bestCandidates = Array.from({ length: startCount }, () => createCandidate(layers, getRandomValue))
     .sort(compareCrossings)
     .slice(0, Math.round(startCount * SIFTED_FRACTION));
 
-  for (const [finalistIndex, finalist] of finalists.entries()) {
+  for (const [candidateIndex, candidate] of bestCandidates.entries()) {
     for (let passIndex = 0; passIndex < MAX_SIFT_PASS_COUNT; passIndex += 1) {
-      await reportProgress?.((finalistIndex + passIndex / MAX_SIFT_PASS_COUNT) / finalists.length);
-      if (!improveCandidate(finalist)) {
+      await reportProgress?.((candidateIndex + passIndex / MAX_SIFT_PASS_COUNT) / bestCandidates.length);
+      if (!improveCandidate(candidate)) {
         break;
       }
     }
   }
-  return toOrderedNetwork(network, finalists.sort(compareCrossings)[0] ?? layers);
+  return toOrderedNetwork(network, bestCandidates.sort(compareCrossings)[0] ?? layers);
 }
