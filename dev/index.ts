@@ -2,8 +2,8 @@ import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 
 import { App } from '../App';
-import { applyPageStyles } from './preview/pageStyles';
 import { createPreviewServices } from './preview/createPreviewServices';
+import { applyPageStyles } from './preview/pageStyles';
 
 async function launchPreview(): Promise<void> {
   applyPageStyles();

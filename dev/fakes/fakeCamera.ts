@@ -9,9 +9,8 @@ import { GRANTED } from './permissionStates';
 export const CAMERA_PREVIEW_TEST_ID = 'camera-preview';
 
 export interface FakeCamera extends Camera {
+  /** `requestPermission` grants it whenever the system dialog can be shown. */
   permission: PermissionState;
-  /** What the user answers when `requestPermission` can show the system dialog. */
-  permissionAnswer: PermissionState;
   /** Makes `Preview` call `onError` instead of `onReady`. */
   mountError: Error | null;
   /** Makes `takePhoto` reject. */
@@ -42,14 +41,13 @@ export function createFakeCamera(fileSystem: MemoryFileSystem): FakeCamera {
   const camera: FakeCamera = {
     Preview,
     permission: GRANTED,
-    permissionAnswer: GRANTED,
     mountError: null,
     captureError: null,
     captureCount: 0,
     getPermission: async () => camera.permission,
     async requestPermission() {
       if (camera.permission.status !== 'granted' && camera.permission.canAskAgain) {
-        camera.permission = camera.permissionAnswer;
+        camera.permission = GRANTED;
       }
       return camera.permission;
     },

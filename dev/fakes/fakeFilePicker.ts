@@ -9,7 +9,6 @@ export interface UserFile {
 /** Each `pickFiles` takes the next queued selection. With an empty queue, the user cancels. */
 export interface FakeFilePicker extends FilePicker {
   queueFiles(files: UserFile[]): void;
-  pickCount: number;
 }
 
 let inboxFileCount = 0;
@@ -24,13 +23,10 @@ export function copyToInbox(fileSystem: MemoryFileSystem, { fileName, bytes }: U
 
 export function createFakeFilePicker(fileSystem: MemoryFileSystem): FakeFilePicker {
   const queuedSelections: UserFile[][] = [];
-  const picker: FakeFilePicker = {
-    pickCount: 0,
+  return {
     queueFiles: (files) => void queuedSelections.push(files),
     async pickFiles() {
-      picker.pickCount += 1;
       return (queuedSelections.shift() ?? []).map((file) => copyToInbox(fileSystem, file));
     },
   };
-  return picker;
 }

@@ -1,7 +1,7 @@
 import type { ExportFile, FileSharing, FileSystem } from '../../types/services';
 import type { DevicePlatform } from './devicePlatform';
 
-export interface ReceivedFile extends ExportFile {
+interface ReceivedFile extends ExportFile {
   /** The file's content at the time of the call. */
   bytes: Uint8Array;
 }

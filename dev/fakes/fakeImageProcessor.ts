@@ -3,7 +3,7 @@ import type { DevicePlatform } from './devicePlatform';
 import { createFakeJpeg, getFakeJpegSize } from './fakeJpeg';
 import type { MemoryFileSystem } from './memoryFileSystem';
 
-export interface SavedJpeg extends Size {
+interface SavedJpeg extends Size {
   sourceUri: string;
   options: JpegOptions;
 }

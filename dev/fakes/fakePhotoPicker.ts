@@ -2,7 +2,7 @@ import type { PhotoPicker, PickedPhoto } from '../../types/services';
 import { createFakeJpeg } from './fakeJpeg';
 import type { MemoryFileSystem } from './memoryFileSystem';
 
-export interface LibraryPhoto {
+interface LibraryPhoto {
   exif?: PickedPhoto['exif'];
   /** Defaults to a new fake JPEG. */
   bytes?: Uint8Array;

@@ -8,8 +8,7 @@ export const FAKE_PNG_BASE64 =
 
 export interface FakeSvgRasterizer {
   Component: ComponentType<SvgRasterizerProps>;
-  /** With `silent`, neither callback is called. */
-  mode: 'complete' | 'error' | 'silent';
+  mode: 'complete' | 'error';
   requests: Pick<SvgRasterizerProps, 'svgXml' | 'width' | 'height'>[];
 }
 
@@ -19,7 +18,7 @@ export function createFakeSvgRasterizer(): FakeSvgRasterizer {
       rasterizer.requests.push({ svgXml, width, height });
       if (rasterizer.mode === 'complete') {
         onComplete(FAKE_PNG_BASE64);
-      } else if (rasterizer.mode === 'error') {
+      } else {
         onError(new Error(`rasterising ${width}×${height} pixels failed`));
       }
     });

@@ -22,8 +22,6 @@ export interface MemoryFileSystem extends FileSystem {
   createTemporaryUri(directory: (typeof TEMPORARY_DIRECTORIES)[number], extension: string): string;
   /** Changes the capacity so that `availableBytes` are free. A larger write leaves a partial file and rejects. */
   setAvailableBytes(availableBytes: number): void;
-  /** When false, `getAvailableBytes` returns null, as iOS can. */
-  isFreeSpaceReported: boolean;
   /** Gives the documents directory a new URI, as an iOS update can. */
   moveDocumentsDirectory(): void;
 }
@@ -131,7 +129,7 @@ export function createMemoryFileSystem(
     temporaryDirectoryUris: TEMPORARY_DIRECTORIES.map((directory) => CACHE_URI + directory),
     getFileSize: async (uri) => (files.has(uri) ? getSize(uri) : null),
     getDirectorySize: async (uri) => listFilesBelow(uri).reduce((size, file) => size + getSize(file), 0),
-    getAvailableBytes: async () => (fileSystem.isFreeSpaceReported ? capacityBytes - usedBytes : null),
+    getAvailableBytes: async () => capacityBytes - usedBytes,
     readBytes: async (uri) => new Uint8Array(getExistingFile(uri)),
     openReader,
     openWriter,
@@ -155,7 +153,6 @@ export function createMemoryFileSystem(
 
     putFile,
     getFile,
-    isFreeSpaceReported: true,
     listFiles: () => [...files.keys()].sort(),
     listDocumentPaths: () =>
       listFilesBelow(getDocumentUri(''))

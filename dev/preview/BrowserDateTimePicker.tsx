@@ -8,9 +8,9 @@ import { AppText } from '../../src/components/AppText';
 import { Button } from '../../src/components/Button';
 import { Dialog } from '../../src/components/Dialog';
 import { COMMON_STRINGS } from '../../src/data/strings/common';
+import { DATE_TIME_PICKER_TITLES } from '../../src/data/strings/dateTimePicker';
 import type { DateTimePickerProps } from '../../types/services';
 
-const TITLES = { date: '日にちをえらぶ', datetime: '日時をえらぶ' };
 const INPUT_LABELS = { date: '日にち', time: '時刻' };
 
 interface PickerInputProps {
@@ -45,7 +45,7 @@ export function BrowserDateTimePicker({
   const value = parseISO(`${date}T${time}`);
   return (
     <Dialog
-      title={TITLES[mode]}
+      title={DATE_TIME_PICKER_TITLES[mode]}
       onClose={onCancel}
       buttons={[
         <Button key="cancel" label={COMMON_STRINGS.cancel} variant="outlined" onPress={onCancel} />,

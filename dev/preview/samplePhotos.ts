@@ -2,9 +2,9 @@ import { Asset } from 'expo-asset';
 
 import homeBackground from '../../assets/art/home-background.png';
 import { THUMBNAIL_EDGE_PX } from '../../constants/limits';
-import { CLASSIFIER_LABELS } from '../../src/data/classifierLabels';
 import { GROUP_SPRITES, SPRITES } from '../../src/data/sprites';
 import { getCenterSquare } from '../../src/domain/imageSize';
+import { findGroupKey } from '../../src/domain/names';
 import type { InsectGroupKey, Observation } from '../../types/models';
 import { BEE_PHOTO_SUBJECT, getFlowerColor, type FlowerColor } from '../sampleData/species';
 import { drawBeePhoto } from './beePhoto';
@@ -69,7 +69,7 @@ export function getSamplePhoto(observation: Observation, recordIndex: number): P
   const isBeePhoto =
     flowerName === BEE_PHOTO_SUBJECT.flowerName && insectName === BEE_PHOTO_SUBJECT.insectName;
   const flowerColor = getFlowerColor(flowerName);
-  const groupKey = CLASSIFIER_LABELS.find((label) => label.displayName === insectGroup)?.key ?? 'other';
+  const groupKey = findGroupKey(insectGroup) ?? 'other';
   const layoutIndex = recordIndex % LAYOUTS.length;
 
   const subject = isBeePhoto ? 'bee' : `${flowerColor}/${groupKey}/${layoutIndex}`;

@@ -18,7 +18,7 @@ declare global {
   }
 }
 
-async function seedSurvey(
+async function storeSurveySeed(
   database: Database,
   fileSystem: BrowserFileSystem,
   seed: SurveySeed,
@@ -56,7 +56,7 @@ export async function seedRequestedSurveys(fileSystem: BrowserFileSystem): Promi
   const database = await openDatabase(connection);
   for (const seed of seeds) {
     if ((await database.read((sql) => findSurveyByName(sql, seed.name))) === null) {
-      await seedSurvey(database, fileSystem, seed);
+      await storeSurveySeed(database, fileSystem, seed);
     }
   }
   await connection.close();
