@@ -27,7 +27,7 @@ describeOn('ios', () => {
   function renderPicker() {
     render(
       <NavigationContainer>
-        <OverlayHost>
+        <OverlayHost navigation={{ setOptions: jest.fn() }}>
           <IosDateTimePicker mode="datetime" {...commonProps} />
         </OverlayHost>
       </NavigationContainer>,

@@ -42,7 +42,7 @@ test('returns the decoded file name', async () => {
   expect(await filePicker.pickFiles()).toMatchObject([{ fileName: '公園 5月.zip' }]);
 });
 
-test('keeps two files of the same name apart', async () => {
+test('gives two files of the same name separate copies', async () => {
   mockPick(putPickedFile('a/survey.zip', [1]), putPickedFile('b/survey.zip', [2]));
 
   const files = await filePicker.pickFiles();

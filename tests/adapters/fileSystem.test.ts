@@ -94,13 +94,13 @@ test('getDirectorySize is 0 for a missing directory', async () => {
   expect(await fileSystem.getDirectorySize(fileSystem.getDocumentUri('photos'))).toBe(0);
 });
 
-test('getDirectorySize returns the size that the library adds up', async () => {
+test('getDirectorySize returns the size that the library reports', async () => {
   getInfoAsync.mockResolvedValueOnce({ exists: true, isDirectory: true, size: 3 });
 
   expect(await fileSystem.getDirectorySize(fileSystem.getDocumentUri('photos'))).toBe(3);
 });
 
-test.each(['deleteFile', 'deleteDirectory'])('%s succeeds when nothing is there', async (method) => {
+test.each(['deleteFile', 'deleteDirectory'])('%s succeeds for a missing path', async (method) => {
   await expect(fileSystem[method](photoUri)).resolves.toBeUndefined();
 });
 

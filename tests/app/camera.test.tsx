@@ -10,6 +10,7 @@ import {
   STORAGE_FULL_MESSAGE,
   waitForSurveyDetail,
 } from '../support/captureActions';
+import { pauseNextCall } from '../support/pauseNextCall';
 import { pressButton, setAppState } from '../support/renderApp';
 import { renderSurvey } from '../support/renderSurvey';
 
@@ -22,16 +23,6 @@ async function renderCamera(cameraState = {}) {
 
 function findPreview() {
   return screen.findByTestId(CAMERA_PREVIEW_TEST_ID);
-}
-
-/** Makes the classifier wait, and returns the function that lets it finish. */
-function pauseClassifier(fakes) {
-  let resume;
-  const result = new Promise((resolve) => {
-    resume = () => resolve([]);
-  });
-  fakes.classifier.classify = () => result;
-  return () => act(async () => resume());
 }
 
 describe('permission', () => {
@@ -166,7 +157,7 @@ test('a double tap on the shutter takes one photo', async () => {
 
 test('the processing state is shown until the photo is classified', async () => {
   const { fakes } = await renderCamera();
-  const resumeClassifier = pauseClassifier(fakes);
+  const resumeClassifier = pauseNextCall(fakes.classifier, 'classify');
 
   await pressButton('写真をとる');
 
@@ -177,7 +168,7 @@ test('the processing state is shown until the photo is classified', async () => 
 
 test('closing the camera during processing saves nothing', async () => {
   const { fakes } = await renderCamera();
-  const resumeClassifier = pauseClassifier(fakes);
+  const resumeClassifier = pauseNextCall(fakes.classifier, 'classify');
   await pressButton('写真をとる');
 
   await pressButton('カメラをとじる');

@@ -1,10 +1,10 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 
-import { repeatSeed } from '../support/factories';
-import { BEE_SEED, FLY_SEED, openSummary } from '../support/openSummary';
+import { BEE_VISIT, FLY_VISIT, repeatSeed, THISTLE_FLY_VISIT } from '../support/factories';
+import { openSummary } from '../support/openSummary';
 import { pressButton, pressByRole } from '../support/renderApp';
 
-const CLASS_SEEDS = [...repeatSeed(3, BEE_SEED), { ...FLY_SEED, flowerName: 'タンポポ' }, FLY_SEED];
+const CLASS_SEEDS = [...repeatSeed(3, BEE_VISIT), FLY_VISIT, THISTLE_FLY_VISIT];
 
 /** 91 flowers and 679 insects. The insect `虫0` visits every flower. */
 const LARGE_WEB_SEEDS = [
@@ -48,13 +48,13 @@ test('the toggle switches the rows to groups', async () => {
 });
 
 test('the table opens on groups when only they have edges', async () => {
-  await openTable([{ ...BEE_SEED, insectName: '' }]);
+  await openTable([{ ...BEE_VISIT, insectName: '' }]);
 
   expect(screen.getByRole('tab', { name: '虫のなかま' })).toBeSelected();
 });
 
 test('the table counts the records that it omits', async () => {
-  await openTable([BEE_SEED, {}]);
+  await openTable([BEE_VISIT, {}]);
 
   expect(screen.getByText(/名前がそろっていない1件は表示していません/)).toBeOnTheScreen();
 });

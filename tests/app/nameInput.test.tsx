@@ -1,8 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { findObservation } from '../../src/database/observationRepository';
-import { seedObservations, seedSurvey } from '../support/factories';
-import { enterText, openSurvey, pressButton, renderApp } from '../support/renderApp';
+import { enterText, pressButton } from '../support/renderApp';
+import { renderSurvey } from '../support/renderSurvey';
 
 const OTHER_RECORD = {
   flowerName: 'ヒマワリ',
@@ -12,27 +12,20 @@ const OTHER_RECORD = {
 
 /** Opens the editor on a record with `fields`, in a survey that also holds OTHER_RECORD. */
 async function openEditor(fields = {}) {
-  const { runtime, seeded } = await renderApp({
-    async seed(seedRuntime) {
-      const survey = await seedSurvey(seedRuntime, 'みどり公園');
-      const record = { observedAt: '2026-05-17T09:15:00+09:00', ...fields };
-      const [observation] = await seedObservations(seedRuntime, survey.id, [record, OTHER_RECORD]);
-      return observation;
-    },
-  });
-  await openSurvey('みどり公園');
+  const record = { observedAt: '2026-05-17T09:15:00+09:00', ...fields };
+  const { runtime, seeded } = await renderSurvey([record, OTHER_RECORD]);
   await pressButton(/09:15/);
   await screen.findByRole('button', { name: 'ヒマワリ' });
   return {
     async saveRecord() {
       await pressButton('保存');
       await waitFor(() => expect(screen.queryByLabelText('花の名前')).toBeNull());
-      return runtime.database.read((sql) => findObservation(sql, seeded.id));
+      return runtime.database.read((sql) => findObservation(sql, seeded.observations[0].id));
     },
   };
 }
 
-test('a recent name is one tap away', async () => {
+test('pressing a recent name fills the field', async () => {
   const { saveRecord } = await openEditor();
 
   await pressButton('ヒマワリ');

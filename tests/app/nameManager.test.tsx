@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { SURVEY_NAME } from '../support/factories';
 import { enterText, pressButton, pressByRole } from '../support/renderApp';
-import { renderSurvey, SURVEY_NAME } from '../support/renderSurvey';
+import { renderSurvey } from '../support/renderSurvey';
 
 async function renderNameManager() {
   const app = await renderSurvey(

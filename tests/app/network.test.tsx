@@ -4,16 +4,14 @@ import Svg, { Text } from 'react-native-svg';
 
 import { GROUP_COLORS } from '../../constants/colors';
 import * as ordering from '../../src/domain/network/ordering/orderNetwork';
-import { repeatSeed } from '../support/factories';
+import { BEE_VISIT, FLY_VISIT, repeatSeed } from '../support/factories';
 import {
-  BEE_VISIT,
   drawDiagram,
   findDiagram,
-  FLY_VISIT,
   getEdge,
   getLabelElements,
   openNetwork,
-  openSeededSurvey,
+  renderSurveyOnPhone,
   tapDiagram,
   tapLabel,
   VIEWPORT,
@@ -211,7 +209,7 @@ describe('a network of 400 insects', () => {
 });
 
 test('the controls and a progress bar show while the ordering runs', async () => {
-  await openSeededSurvey(RECORDS);
+  await renderSurveyOnPhone(RECORDS);
   jest.spyOn(ordering, 'orderNetwork').mockImplementationOnce(async (_network, reportProgress) => {
     await reportProgress(0.25);
     return new Promise(() => undefined);
@@ -224,7 +222,7 @@ test('the controls and a progress bar show while the ordering runs', async () =>
 });
 
 test('a failed load can be retried', async () => {
-  await openSeededSurvey(RECORDS);
+  await renderSurveyOnPhone(RECORDS);
   jest.spyOn(ordering, 'orderNetwork').mockRejectedValueOnce(new Error('out of memory'));
   await pressButton('つながり');
 

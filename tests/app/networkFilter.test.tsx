@@ -1,13 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import {
-  BEE_VISIT,
-  drawDiagram,
-  findDiagram,
-  FLY_VISIT,
-  openNetwork,
-  tapLabel,
-} from '../support/networkScreen';
+import { BEE_VISIT, FLY_VISIT } from '../support/factories';
+import { drawDiagram, findDiagram, openNetwork, tapLabel } from '../support/networkScreen';
 import { confirmDateTime, pressButton, pressByRole } from '../support/renderApp';
 
 const RECORDS = [
@@ -28,7 +22,7 @@ async function openFilterSheet() {
   await pressButton('しぼりこむ');
 }
 
-async function filterBy(...checkboxNames) {
+async function applyFilter(...checkboxNames) {
   await openFilterSheet();
   for (const name of checkboxNames) {
     await pressByRole('checkbox', name);
@@ -37,13 +31,13 @@ async function filterBy(...checkboxNames) {
 }
 
 test('the values of one field are alternatives', async () => {
-  await filterBy('していたこと、みつ', 'していたこと、休む');
+  await applyFilter('していたこと、みつ', 'していたこと、休む');
 
   expect(await findDiagram(1, 2)).toBeOnTheScreen();
 });
 
 test('different fields must all match', async () => {
-  await filterBy('していたこと、みつ', 'していたこと、休む', '天気、晴れ');
+  await applyFilter('していたこと、みつ', 'していたこと、休む', '天気、晴れ');
 
   expect(await findDiagram(1, 1)).toBeOnTheScreen();
 });
@@ -61,7 +55,7 @@ test('a date range includes both of its local dates', async () => {
 });
 
 test('the chip of a condition removes it', async () => {
-  await filterBy('天気、くもり');
+  await applyFilter('天気、くもり');
   await findDiagram(1, 1);
 
   await pressButton('天気：くもり');
@@ -70,7 +64,7 @@ test('the chip of a condition removes it', async () => {
 });
 
 test('a filter without matches offers to clear it', async () => {
-  await filterBy('天気、雨');
+  await applyFilter('天気、雨');
   await screen.findByText('条件に合うつながりがありません');
 
   await pressButton('しぼりこみをやめる');
@@ -79,7 +73,7 @@ test('a filter without matches offers to clear it', async () => {
 });
 
 test('the records of a selection keep the filter', async () => {
-  await filterBy('天気、くもり');
+  await applyFilter('天気、くもり');
   await findDiagram(1, 1);
   await drawDiagram();
   await tapLabel('タンポポ');

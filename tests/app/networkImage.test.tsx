@@ -1,20 +1,16 @@
-import { screen, waitFor } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { screen } from '@testing-library/react-native';
 
 import { FAKE_PNG_BASE64 } from '../../dev/fakes/fakeSvgRasterizer';
-import { FILE_EXPORT_STRINGS } from '../../src/data/strings/fileExport';
-import { BEE_VISIT, findDiagram, FLY_VISIT, openNetwork } from '../support/networkScreen';
+import { BEE_VISIT, FLY_VISIT } from '../support/factories';
+import { findDiagram, openNetwork } from '../support/networkScreen';
 import { pressButton, pressByRole } from '../support/renderApp';
+import { receiveSharedFile } from '../support/sharedFiles';
 
 const RECORDS = [{ ...BEE_VISIT, weather: 'sunny' }, FLY_VISIT];
 
-async function shareImage({ fileSharing }) {
+async function shareImage(fakes) {
   await pressButton('図を画像にして送る');
-  if (Platform.OS === 'android') {
-    await pressButton(FILE_EXPORT_STRINGS.share);
-  }
-  await waitFor(() => expect(fileSharing.sharedFiles).toHaveLength(1));
-  return fileSharing.sharedFiles[0];
+  return receiveSharedFile(fakes);
 }
 
 test('the diagram is shared as a PNG named after the survey', async () => {

@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { repeatSeed } from '../support/factories';
-import { BEE_SEED, FLY_SEED, openSummary } from '../support/openSummary';
+import { BEE_VISIT, repeatSeed, THISTLE_FLY_VISIT } from '../support/factories';
+import { openSummary } from '../support/openSummary';
 import { pressButton, pressByRole } from '../support/renderApp';
 
 /** The matrix [[6, 0], [0, 4]]. */
-const EXCLUSIVE_SEEDS = [...repeatSeed(6, BEE_SEED), ...repeatSeed(4, FLY_SEED)];
+const EXCLUSIVE_SEEDS = [...repeatSeed(6, BEE_VISIT), ...repeatSeed(4, THISTLE_FLY_VISIT)];
 
 async function openIndices(seeds) {
   await openSummary(seeds);
@@ -30,7 +30,7 @@ test.each([
 test.each([/NODF）、もっと記録が/, /H2'）、もっと記録が/, /^タンポポ、もっと記録が/])(
   'a single link asks for more records: %s',
   async (label) => {
-    await openIndices([BEE_SEED]);
+    await openIndices([BEE_VISIT]);
 
     expect(screen.getByLabelText(label)).toBeOnTheScreen();
   },
@@ -51,7 +51,7 @@ test('the screen counts only the records that the indices use', async () => {
 });
 
 test('the toggle computes the indices by group', async () => {
-  await openIndices([BEE_SEED, { ...FLY_SEED, insectGroup: 'ハチ目' }]);
+  await openIndices([BEE_VISIT, { ...THISTLE_FLY_VISIT, insectGroup: 'ハチ目' }]);
 
   await pressByRole('tab', '虫のなかま');
 

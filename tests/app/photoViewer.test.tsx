@@ -53,7 +53,7 @@ test('a chip in the viewer fills the group and returns to the form', async () =>
   expect(await screen.findByRole('button', { name: '虫のなかま、甲虫目' })).toBeOnTheScreen();
 });
 
-test('an empty result invites another attempt', async () => {
+test('an empty result asks the user to try again', async () => {
   const { fakes } = await renderSavedRecord();
 
   await classifyInViewer(fakes, []);
@@ -78,7 +78,7 @@ describe('the classified region of a square photo in a 400-point frame', () => {
     return act(() => new Promise((resolve) => setTimeout(resolve, ANIMATION_TIMEOUT_MS)));
   }
 
-  async function getRegionAfter(moveView) {
+  async function classifyRegionAfter(moveView) {
     const { fakes } = await renderSavedRecord();
     await pressButton('写真を大きく見る');
     const photo = screen.getByTestId('framed-photo');
@@ -92,14 +92,14 @@ describe('the classified region of a square photo in a 400-point frame', () => {
   }
 
   test('the zoom button narrows it around the centre', async () => {
-    const region = await getRegionAfter(() => pressButton('大きくする'));
+    const region = await classifyRegionAfter(() => pressButton('大きくする'));
 
     expect(region.width).toBeCloseTo(1 / (INITIAL_SCALE * 1.6));
     expect(region.x + region.width / 2).toBeCloseTo(0.5);
   });
 
   test('a double tap on a corner moves it into that corner', async () => {
-    const region = await getRegionAfter(() =>
+    const region = await classifyRegionAfter(() =>
       act(async () => fireGestureHandler(getByGestureTestId('photo-double-tap'), [{ x: 390, y: 10 }])),
     );
 

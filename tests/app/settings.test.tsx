@@ -37,7 +37,7 @@ describe('observer name', () => {
     expect(await screen.findByText('名前を入れない')).toBeOnTheScreen();
   });
 
-  test('is refused when it exceeds MAX_OBSERVER_NAME_LENGTH', async () => {
+  test('is rejected when it exceeds MAX_OBSERVER_NAME_LENGTH', async () => {
     const { runtime } = await openSettings();
 
     await saveObserverName('あ'.repeat(MAX_OBSERVER_NAME_LENGTH + 1));

@@ -16,6 +16,14 @@ function renderWithOpenError() {
   });
 }
 
+test('the app lists a stored survey after a process kill', async () => {
+  const { relaunch } = await renderApp({ seed: (runtime) => seedSurvey(runtime, 'みどり公園') });
+
+  await relaunch();
+
+  expect(await screen.findByText('みどり公園')).toBeOnTheScreen();
+});
+
 test('a database that fails to open leaves the photo and its thumbnail', async () => {
   const { fakes } = await renderWithOpenError();
 

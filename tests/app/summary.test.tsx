@@ -1,13 +1,13 @@
-import { screen, waitFor } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { screen } from '@testing-library/react-native';
 
-import { repeatSeed } from '../support/factories';
-import { BEE_SEED, FLY_SEED, openSummary } from '../support/openSummary';
+import { BEE_VISIT, repeatSeed, THISTLE_FLY_VISIT } from '../support/factories';
+import { openSummary } from '../support/openSummary';
 import { pressButton } from '../support/renderApp';
+import { receiveSharedFile } from '../support/sharedFiles';
 
 const CLASS_SEEDS = [
-  ...repeatSeed(3, { ...BEE_SEED, observedAt: '2026-05-16T09:30:00+09:00' }),
-  { ...FLY_SEED, observedAt: '2026-05-17T11:00:00+09:00' },
+  ...repeatSeed(3, { ...BEE_VISIT, observedAt: '2026-05-16T09:30:00+09:00' }),
+  { ...THISTLE_FLY_VISIT, observedAt: '2026-05-17T11:00:00+09:00' },
 ];
 
 const MANY_FLOWER_SEEDS = Array.from({ length: 40 }, (_, index) => ({ flowerName: `花${index}` }));
@@ -41,7 +41,7 @@ test('a bar opens its records', async () => {
 });
 
 test('a chart counts the records that lack its name', async () => {
-  await openSummary([BEE_SEED, {}, {}]);
+  await openSummary([BEE_VISIT, {}, {}]);
 
   expect(await screen.findByText('花の名前が入っていない記録が2件あります。')).toBeOnTheScreen();
 });
@@ -94,11 +94,8 @@ test('the report reaches the share sheet', async () => {
   const { fakes } = await openSummary(CLASS_SEEDS);
 
   await pressButton('レポートをつくる');
-  if (Platform.OS === 'android') {
-    await pressButton('ほかのアプリに送る');
-  }
 
-  await waitFor(() => expect(fakes.fileSharing.sharedFiles).toMatchObject([{ mimeType: 'application/pdf' }]));
+  expect((await receiveSharedFile(fakes)).mimeType).toBe('application/pdf');
 });
 
 test('a report in progress is shown', async () => {

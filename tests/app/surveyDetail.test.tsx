@@ -1,8 +1,8 @@
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
-import { repeatSeed } from '../support/factories';
+import { repeatSeed, SURVEY_NAME } from '../support/factories';
 import { enterText, pressButton, pressByRole } from '../support/renderApp';
-import { renderSurvey, SURVEY_NAME } from '../support/renderSurvey';
+import { renderSurvey } from '../support/renderSurvey';
 
 const RECORDS = [
   {
@@ -122,7 +122,7 @@ test('deleting the open survey returns to the survey list', async () => {
   expect(await screen.findByText('調査はまだありません')).toBeOnTheScreen();
 });
 
-test('field case 15: a survey of 10,000 records mounts a bounded number of rows, with thumbnails only', async () => {
+test('a survey of 10,000 records mounts a bounded number of rows, with thumbnails only', async () => {
   await renderSurvey(repeatSeed(10_000));
 
   const images = await screen.findAllByTestId('photo-thumbnail');

@@ -1,18 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { seedObservations, seedSurvey } from '../support/factories';
+import { seedSurvey, seedSurveyWithRecords } from '../support/factories';
 import { enterText, pressAndroidBack, pressButton, renderApp } from '../support/renderApp';
 
 afterEach(() => jest.restoreAllMocks());
 
 function renderWithRecords(seeds) {
-  return renderApp({
-    async seed(runtime) {
-      const survey = await seedSurvey(runtime, '公園');
-      await seedObservations(runtime, survey.id, seeds);
-    },
-  });
+  return renderApp({ seed: (runtime) => seedSurveyWithRecords(runtime, seeds, '公園') });
 }
 
 test('a card shows the record count and the date of the latest record', async () => {

@@ -9,7 +9,7 @@ import { importArchives } from '../../src/operations/archive/importArchives';
 import { inspectArchives } from '../../src/operations/archive/inspectArchives';
 import { exportRecords } from '../../src/operations/export/exportRecords';
 import { createTestRuntime } from './createTestRuntime';
-import { seedObservations, seedSurvey } from './factories';
+import { seedSurveyWithRecords } from './factories';
 
 export const IGNORED_PROGRESS = { report: async () => undefined };
 export const RESTORE = { mode: 'restore' };
@@ -29,10 +29,9 @@ export async function exportFile(runtime, request = {}, progress = IGNORED_PROGR
 }
 
 /** Returns a new device with one survey of `seeds`. */
-export async function createDevice(seeds, surveyName = 'みどり公園') {
+export async function createDevice(seeds, surveyName?: string) {
   const runtime = await createTestRuntime();
-  const survey = await seedSurvey(runtime, surveyName);
-  return { runtime, survey, observations: await seedObservations(runtime, survey.id, seeds) };
+  return { runtime, ...(await seedSurveyWithRecords(runtime, seeds, surveyName)) };
 }
 
 /** Returns the archive of a new device with one survey of `seeds`. */

@@ -1,17 +1,18 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { CAMERA_PREVIEW_TEST_ID } from '../../dev/fakes/fakeCamera';
 import { OBSERVATION_SELECT_LIST } from '../../src/database/observationColumns';
 import { renderSurvey } from './renderSurvey';
 import { pressButton } from './userActions';
 
 export const NEW_RECORD_TITLE = 'あたらしい記録';
-export const SAVED_RECORD_TITLE = '記録をなおす';
+const SAVED_RECORD_TITLE = '記録をなおす';
 export const NO_LOCATION_BANNER = '位置は記録されていません。入力もできます';
 export const STORAGE_FULL_MESSAGE = /空き容量が足りません/;
 
 /** Presses the shutter on the open camera and waits for the editor. */
 export async function pressShutter() {
-  await waitFor(() => expect(screen.getByTestId('camera-preview')).toBeOnTheScreen());
+  await waitFor(() => expect(screen.getByTestId(CAMERA_PREVIEW_TEST_ID)).toBeOnTheScreen());
   await pressButton('写真をとる');
   await screen.findByText(NEW_RECORD_TITLE);
 }

@@ -14,7 +14,7 @@ export async function createTestRuntime(options?: FakeServicesOptions): Promise<
   return { ...(await startApp(services)), fakes };
 }
 
-/** Launches the app again over the same database and files, with the launch's clean-up. An open transaction is rolled back. */
+/** Launches the app again over the same database and files: rolls back an open transaction and runs the cleanup. */
 export async function restartRuntime({ services, fakes }: TestRuntime): Promise<TestRuntime> {
   const runtime = await startApp(services);
   await cleanUpEarlierLaunches(runtime);

@@ -14,6 +14,11 @@ import type { TestRuntime } from './createTestRuntime';
 const STORED_PHOTO_SIZE = limitLongEdge(PHONE_PHOTO_SIZE, MAX_PHOTO_EDGE_PX);
 const THUMBNAIL_SIZE = { width: THUMBNAIL_EDGE_PX, height: THUMBNAIL_EDGE_PX };
 
+export const SURVEY_NAME = 'みどり公園';
+export const BEE_VISIT = { flowerName: 'タンポポ', insectName: 'ミツバチ', insectGroup: 'ハチ目' };
+export const FLY_VISIT = { flowerName: 'タンポポ', insectName: 'ハナアブ', insectGroup: 'ハエ目' };
+export const THISTLE_FLY_VISIT = { ...FLY_VISIT, flowerName: 'アザミ' };
+
 /** Returns a record with a new id, empty names and no position, unless `fields` say otherwise. */
 export function buildObservation(fields: Partial<Observation> = {}): Observation {
   return completeObservation({ id: randomUUID(), surveyId: randomUUID(), ...fields });
@@ -28,7 +33,7 @@ export function repeatSeed(count: number, seed: ObservationSeed = {}): Observati
 
 export async function seedSurvey(
   runtime: TestRuntime,
-  name = 'みどり公園',
+  name = SURVEY_NAME,
   fields: Partial<Survey> = {},
 ): Promise<Survey> {
   const timestamp = getTimestamp(runtime);
@@ -64,4 +69,13 @@ export async function seedObservation(
 ): Promise<Observation> {
   const [observation] = await seedObservations(runtime, surveyId, [seed]);
   return observation as Observation;
+}
+
+export async function seedSurveyWithRecords(
+  runtime: TestRuntime,
+  seeds: readonly ObservationSeed[],
+  surveyName?: string,
+): Promise<{ survey: Survey; observations: Observation[] }> {
+  const survey = await seedSurvey(runtime, surveyName);
+  return { survey, observations: await seedObservations(runtime, survey.id, seeds) };
 }

@@ -4,27 +4,20 @@ import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { Path, Text } from 'react-native-svg';
 
-import { seedObservations, seedSurvey } from './factories';
-import { openSurvey, pressButton, renderApp } from './renderApp';
+import { renderSurvey } from './renderSurvey';
+import { pressButton } from './userActions';
 
 export const VIEWPORT = { width: 348, height: 480 };
 
-export const BEE_VISIT = { flowerName: 'タンポポ', insectName: 'ミツバチ', insectGroup: 'ハチ目' };
-export const FLY_VISIT = { flowerName: 'タンポポ', insectName: 'ハナアブ', insectGroup: 'ハエ目' };
-
-/** Launches the app with one survey of `seeds`, and opens that survey. */
-export async function openSeededSurvey(seeds) {
+/** Like `renderSurvey`, in a phone's window. */
+export function renderSurveyOnPhone(seeds) {
   // Jest's default font scale of 2 would open the diagram enlarged.
   Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
-  const app = await renderApp({
-    seed: async (runtime) => seedObservations(runtime, (await seedSurvey(runtime, 'みどり公園')).id, seeds),
-  });
-  await openSurvey('みどり公園');
-  return app;
+  return renderSurvey(seeds);
 }
 
 export async function openNetwork(seeds) {
-  const app = await openSeededSurvey(seeds);
+  const app = await renderSurveyOnPhone(seeds);
   await pressButton('つながり');
   return app;
 }

@@ -14,7 +14,7 @@ const SURVEY_LIST_TEXT = new RegExp(`^(${SURVEY_STRINGS.listTitle}|${SURVEY_STRI
 
 configure({ asyncUtilTimeout: 10_000 });
 
-export interface LaunchOptions {
+interface LaunchOptions {
   /** Text that marks the end of the launch. Defaults to the title of the survey list or of its empty state. */
   expectedText?: string | RegExp;
 }

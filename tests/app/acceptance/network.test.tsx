@@ -1,16 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { GROUP_COLORS } from '../../../constants/colors';
-import { repeatSeed } from '../../support/factories';
-import {
-  BEE_VISIT,
-  drawDiagram,
-  FLY_VISIT,
-  getEdge,
-  openNetwork,
-  tapDiagram,
-  tapLabel,
-} from '../../support/networkScreen';
+import { BEE_VISIT, FLY_VISIT, repeatSeed } from '../../support/factories';
+import { drawDiagram, getEdge, openNetwork, tapDiagram, tapLabel } from '../../support/networkScreen';
 
 const RECORDS = [...repeatSeed(3, BEE_VISIT), FLY_VISIT];
 

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { repeatSeed, seedObservations, seedSurvey } from '../../support/factories';
+import { repeatSeed, seedSurvey, seedSurveyWithRecords } from '../../support/factories';
 import { enterText, pressButton, renderApp } from '../../support/renderApp';
 
 async function submitNewSurvey(name) {
@@ -27,10 +27,7 @@ test('2. a name that differs only in letter case is reported as taken', async ()
 
 test('11. deleting a survey removes it, both records and both photos', async () => {
   const { fakes } = await renderApp({
-    async seed(runtime) {
-      const survey = await seedSurvey(runtime, 'Park May');
-      await seedObservations(runtime, survey.id, repeatSeed(2));
-    },
+    seed: (runtime) => seedSurveyWithRecords(runtime, repeatSeed(2), 'Park May'),
   });
 
   await pressButton('「Park May」のメニュー');

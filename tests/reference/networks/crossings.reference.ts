@@ -3,8 +3,8 @@ import { printTable } from '../../benchmarks/measure';
 import { countEdgeCrossings } from '../../support/countEdgeCrossings';
 import { readWebs } from './readWeb';
 
-/** Checks our way of counting against the reference's, on the reference's own orderings. */
-function checkCounting({ name, network, expected }) {
+/** Checks `countEdgeCrossings` against the reference's counts, on the reference's own orderings. */
+function checkCrossingCounts({ name, network, expected }) {
   const toIndexes = (nodes, names) =>
     names.map((nodeName) => nodes.findIndex((node) => node.name === nodeName));
   const failures = Object.entries(expected.orderings).flatMap(([method, { plants, insects }]) => {
@@ -37,7 +37,7 @@ export async function runChecks(dataDirectory) {
   printTable('Edge crossings; ratio is ours ÷ the better of dot and correspondence analysis', rows);
   console.log(`Geometric mean of the ratios: ${meanRatio.toFixed(3)}`);
   return [
-    ...webs.map(checkCounting),
+    ...webs.map(checkCrossingCounts),
     {
       name: 'crossings',
       failures: meanRatio < 1 ? [] : [`the mean ratio is ${meanRatio}, expected less than 1`],

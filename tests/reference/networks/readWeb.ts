@@ -6,7 +6,7 @@ import Papa from 'papaparse';
 import { buildNetwork } from '../../../src/domain/network/buildNetwork';
 
 /** Returns the names of the webs in `dataDirectory`: its CSV files, without the extension. */
-export function listWebNames(dataDirectory) {
+function listWebNames(dataDirectory) {
   return readdirSync(dataDirectory)
     .filter((fileName) => fileName.endsWith('.csv'))
     .map((fileName) => path.basename(fileName, '.csv'))

@@ -19,7 +19,7 @@ import { createTestRuntime } from '../../support/createTestRuntime';
 const SEEDS = [{ id: 'a', latitude: 35, longitude: 139 }, { id: 'b' }];
 const SUGGESTION = { rank: 1, label: 'diptera', confidence: 0.5, modelVersion: '1' };
 
-const withBytes = (bytes) => ({ fileName: 'input.zip', bytes });
+const createInputFile = (bytes) => ({ fileName: 'input.zip', bytes });
 const setEntry = (name, bytes) => (file) => editEntries(file, (entries) => (entries[name] = bytes));
 const removeEntry = (name) => (file) => editEntries(file, (entries) => delete entries[name]);
 const setManifest = (fields) => (file) => editManifest(file, (manifest) => Object.assign(manifest, fields));
@@ -31,13 +31,13 @@ const setSurvey = (fields) => (file) =>
 const setDirectoryField = (offset, value) => (file) => {
   const bytes = Buffer.from(file.bytes);
   bytes.writeUInt16LE(value, bytes.indexOf('PK\x01\x02') + offset);
-  return withBytes(bytes);
+  return createInputFile(bytes);
 };
 
 function corruptLastPhoto(file) {
   const bytes = Buffer.from(file.bytes);
   bytes[bytes.lastIndexOf('imageNumber')] ^= 1;
-  return withBytes(bytes);
+  return createInputFile(bytes);
 }
 
 async function enlargePhoto(file) {
@@ -46,8 +46,8 @@ async function enlargePhoto(file) {
 }
 
 test.each([
-  ['an empty file', 'damaged', () => withBytes(new Uint8Array(0))],
-  ['a truncated archive', 'damaged', (file) => withBytes(file.bytes.slice(0, -30))],
+  ['an empty file', 'damaged', () => createInputFile(new Uint8Array(0))],
+  ['a truncated archive', 'damaged', (file) => createInputFile(file.bytes.slice(0, -30))],
   ['a flipped bit in the last photo', 'damaged', corruptLastPhoto],
   ['a missing page', 'damaged', removeEntry('data/records-1.json')],
   [
@@ -55,10 +55,10 @@ test.each([
     'damaged',
     (file) => setDirectoryField(26, 0)(setEntry('photos/a.jpg', new Uint8Array(8_000_000))(file)),
   ],
-  ['a CSV file', 'foreign', () => withBytes(strToU8('survey,observed_at\r\n'))],
-  ['another ZIP file', 'foreign', () => withBytes(zipSync({ 'word/document.xml': strToU8('<a/>') }))],
+  ['a CSV file', 'foreign', () => createInputFile(strToU8('survey,observed_at\r\n'))],
+  ['another ZIP file', 'foreign', () => createInputFile(zipSync({ 'word/document.xml': strToU8('<a/>') }))],
   ["another app's manifest", 'foreign', setManifest({ format: 'other' })],
-  ['a ZIP file of archives', 'nested', (file) => withBytes(zipSync({ 'a.zip': file.bytes }))],
+  ['a ZIP file of archives', 'nested', (file) => createInputFile(zipSync({ 'a.zip': file.bytes }))],
   ['a ZIP file of two unpacked archives', 'nested', setEntry('other/manifest.json', strToU8('{}'))],
   ['a newer version with other fields', 'newerVersion', setManifest({ version: 2, surveys: 'changed' })],
   ['an encrypted entry', 'unsupportedZip', setDirectoryField(8, 1)],
@@ -107,7 +107,7 @@ test.each([
 
 test('bad files do not stop the others', async () => {
   const files = [
-    withBytes(strToU8('text')),
+    createInputFile(strToU8('text')),
     corruptLastPhoto(await createArchive(SEEDS)),
     await createArchive([{}]),
   ];
@@ -156,7 +156,7 @@ describe('seeded mutations', () => {
 
   test.each([
     ['stored', (file) => file],
-    ['deflated', (file) => withBytes(zipSync(unzipSync(file.bytes)))],
+    ['deflated', (file) => createInputFile(zipSync(unzipSync(file.bytes)))],
   ])(
     'changed bytes of a %s archive never crash the reader or escape the photo directory',
     async (_kind, pack) => {
@@ -170,7 +170,7 @@ describe('seeded mutations', () => {
           const bytes = Array.from(original);
           byteEdits.forEach(([index, value]) => (bytes[index] = value));
           bytes.splice(removedOffset ?? bytes.length, 1);
-          await expectSafeImport(runtime, withBytes(Uint8Array.from(bytes)));
+          await expectSafeImport(runtime, createInputFile(Uint8Array.from(bytes)));
         }),
         PROPERTY_OPTIONS,
       );

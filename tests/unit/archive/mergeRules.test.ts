@@ -15,7 +15,7 @@ const ID = 'record-1';
 const POSITION = { latitude: 35.6, longitude: 139.7, locationAccuracyM: 5, locationSource: 'device' };
 
 /** Returns a pupil's device with one record, and a teacher's device that has merged it. */
-async function createClass(firstRequest = {}) {
+async function createClassDevices(firstRequest = {}) {
   const { runtime: pupil } = await createDevice([
     { id: ID, insectName: 'ハチ', observerName: '3班', ...POSITION },
   ]);
@@ -41,13 +41,13 @@ async function listSurveyNames(runtime) {
 
 describe('records', () => {
   test('a merged record is in the chosen survey and keeps its observer', async () => {
-    const { teacher, merge } = await createClass();
+    const { teacher, merge } = await createClassDevices();
 
     expect(await getRecord(teacher)).toMatchObject({ surveyId: merge.surveyId, observerName: '3班' });
   });
 
   test('a newer version replaces an imported record', async () => {
-    const { pupil, teacher, merge } = await createClass();
+    const { pupil, teacher, merge } = await createClassDevices();
     await editRecord(pupil, { insectName: 'ミツバチ' });
 
     const report = await importFiles(teacher, [await exportFile(pupil)], merge);
@@ -57,7 +57,7 @@ describe('records', () => {
   });
 
   test('an older version does not replace a newer one', async () => {
-    const { pupil, teacher, merge, firstArchive } = await createClass();
+    const { pupil, teacher, merge, firstArchive } = await createClassDevices();
     await editRecord(pupil, { insectName: 'ミツバチ' });
 
     await importFiles(teacher, [await exportFile(pupil), firstArchive], merge);
@@ -66,7 +66,7 @@ describe('records', () => {
   });
 
   test('a replaced record stays in the survey to which it was moved', async () => {
-    const { pupil, teacher, merge } = await createClass();
+    const { pupil, teacher, merge } = await createClassDevices();
     const otherSurvey = await seedSurvey(teacher, '川原');
     await editRecord(teacher, { surveyId: otherSurvey.id });
     await editRecord(pupil, { insectName: 'ミツバチ' });
@@ -77,7 +77,7 @@ describe('records', () => {
   });
 
   test.each(['merge', 'restore'])('%s never overwrites a local correction', async (mode) => {
-    const { pupil, teacher, merge } = await createClass();
+    const { pupil, teacher, merge } = await createClassDevices();
     await editRecord(teacher, { insectName: 'ハナアブ' });
     await editRecord(pupil, { insectName: 'ミツバチ' }, 60_000);
 
@@ -87,7 +87,7 @@ describe('records', () => {
   });
 
   test('a newer version does not replace a record that was created on this device', async () => {
-    const { pupil, teacher } = await createClass();
+    const { pupil, teacher } = await createClassDevices();
     await editRecord(teacher, { insectName: 'ハナアブ' });
 
     await importFiles(pupil, [await exportFile(teacher)], RESTORE);
@@ -96,7 +96,7 @@ describe('records', () => {
   });
 
   test('a correction stays protected after its backup is restored on a new device', async () => {
-    const { pupil, teacher, merge } = await createClass();
+    const { pupil, teacher, merge } = await createClassDevices();
     await editRecord(teacher, { insectName: 'ハナアブ' });
     const newDevice = await createTestRuntime();
     await importFiles(newDevice, [await exportFile(teacher)], RESTORE);
@@ -108,7 +108,7 @@ describe('records', () => {
   });
 
   test('a bulk edit that changes no value does not block a newer version', async () => {
-    const { pupil, teacher, merge } = await createClass();
+    const { pupil, teacher, merge } = await createClassDevices();
     await editRecord(teacher, { weather: 'unknown' });
     await editRecord(pupil, { insectName: 'ミツバチ' });
 
@@ -118,7 +118,7 @@ describe('records', () => {
   });
 
   test('an edit made after the clock was set back is a newer version', async () => {
-    const { pupil, teacher, merge } = await createClass();
+    const { pupil, teacher, merge } = await createClassDevices();
     await editRecord(pupil, { insectName: 'ミツバチ' }, -60_000);
 
     await importFiles(teacher, [await exportFile(pupil)], merge);
@@ -140,7 +140,7 @@ describe('records', () => {
   });
 
   test('merging skips a record that was deleted here', async () => {
-    const { teacher, merge, firstArchive } = await createClass();
+    const { teacher, merge, firstArchive } = await createClassDevices();
     await deleteObservations(teacher, [ID]);
 
     const report = await importFiles(teacher, [firstArchive], merge);
@@ -148,7 +148,7 @@ describe('records', () => {
     expect(report).toMatchObject({ addedCount: 0, skippedCount: 1 });
   });
 
-  test('restoring brings back a deleted survey with its records and photos', async () => {
+  test('restoring recreates a deleted survey with its records and photos', async () => {
     const { runtime, survey } = await createDevice([{}, {}]);
     const expectedContents = await readContents(runtime);
     const archive = await exportFile(runtime);
@@ -170,7 +170,7 @@ describe('records', () => {
 
 describe('positions', () => {
   test('a newer version without positions keeps the stored coordinates', async () => {
-    const { pupil, teacher, merge } = await createClass();
+    const { pupil, teacher, merge } = await createClassDevices();
     await editRecord(pupil, { insectName: 'ミツバチ' });
 
     await importFiles(teacher, [await exportFile(pupil, { includesLocation: false })], merge);
@@ -179,7 +179,7 @@ describe('positions', () => {
   });
 
   test('the same version with positions completes a record that came without them', async () => {
-    const { pupil, teacher, merge } = await createClass({ includesLocation: false });
+    const { pupil, teacher, merge } = await createClassDevices({ includesLocation: false });
 
     await importFiles(teacher, [await exportFile(pupil)], merge);
 
@@ -187,7 +187,7 @@ describe('positions', () => {
   });
 
   test('a newer version with positions can clear the coordinates', async () => {
-    const { pupil, teacher, merge } = await createClass();
+    const { pupil, teacher, merge } = await createClassDevices();
     await editRecord(pupil, { latitude: null, longitude: null, locationSource: 'none' });
 
     await importFiles(teacher, [await exportFile(pupil)], merge);
@@ -226,7 +226,7 @@ describe('surveys', () => {
   });
 
   test('restoring after a merge creates no empty survey', async () => {
-    const { teacher, firstArchive } = await createClass();
+    const { teacher, firstArchive } = await createClassDevices();
 
     await importFiles(teacher, [firstArchive], RESTORE);
 

@@ -22,7 +22,7 @@ import { repeatSeed, seedObservations, seedSurvey } from '../../support/factorie
 const PROPERTY_OPTIONS = { seed: 20260517, numRuns: 40 };
 
 /** Generates text that `schema` has converted to its stored form. */
-function storedText(schema) {
+function createStoredTextArbitrary(schema) {
   const character = fc.oneof(
     fc.constantFrom(...'タンぽぽ蜂ＡAa=,"\'\\\n\r\t 🐝'),
     fc.string({ unit: 'binary', minLength: 1, maxLength: 1 }),
@@ -37,13 +37,14 @@ const timestamp = fc
   .date({ min: new Date('1990-01-01'), max: new Date('2090-01-01'), noInvalidDate: true })
   .map((date) => date.toISOString());
 
-const degrees = (limit) => fc.integer({ min: -limit * 1e6, max: limit * 1e6 }).map((value) => value / 1e6);
+const createDegreesArbitrary = (limit) =>
+  fc.integer({ min: -limit * 1e6, max: limit * 1e6 }).map((value) => value / 1e6);
 
 const location = fc.oneof(
   fc.constant(NO_LOCATION),
   fc.record({
-    latitude: degrees(90),
-    longitude: degrees(180),
+    latitude: createDegreesArbitrary(90),
+    longitude: createDegreesArbitrary(180),
     locationAccuracyM: fc.option(fc.double({ min: 0.1, max: 5000, noNaN: true })),
     locationSource: fc.constantFrom('exif', 'device', 'manual'),
   }),
@@ -60,13 +61,13 @@ const recordFields = fc.record({
     .tuple(timestamp, fc.integer({ min: -720, max: 840 }))
     .map(([time, offsetMinutes]) => time.slice(0, 19) + formatUtcOffset(offsetMinutes)),
   timeSource: fc.constantFrom(...TIME_SOURCES),
-  flowerName: storedText(nameSchema),
-  insectGroup: storedText(nameSchema).map((name) => name || null),
-  insectName: storedText(nameSchema),
+  flowerName: createStoredTextArbitrary(nameSchema),
+  insectGroup: createStoredTextArbitrary(nameSchema).map((name) => name || null),
+  insectName: createStoredTextArbitrary(nameSchema),
   behaviour: fc.constantFrom(...BEHAVIOURS),
   weather: fc.constantFrom(...WEATHERS),
-  memo: storedText(memoSchema),
-  observerName: storedText(observerNameSchema),
+  memo: createStoredTextArbitrary(memoSchema),
+  observerName: createStoredTextArbitrary(observerNameSchema),
   createdAt: timestamp,
   updatedAt: timestamp,
   suggestions: fc
@@ -77,7 +78,7 @@ const recordFields = fc.record({
 const surveys = fc
   .uniqueArray(
     fc.record({
-      name: storedText(surveyNameSchema),
+      name: createStoredTextArbitrary(surveyNameSchema),
       updatedAt: timestamp,
       seeds: fc.array(
         fc.tuple(recordFields, location).map(([fields, position]) => ({ ...fields, ...position })),
@@ -96,15 +97,15 @@ async function createSeededRuntime(surveySeeds) {
   return runtime;
 }
 
-test('field case 11: export, wipe and import give identical records, suggestions and photo bytes', async () => {
+test('an export and an import on an empty device give identical records, suggestions and photo bytes', async () => {
   await fc.assert(
     fc.asyncProperty(surveys, async (surveySeeds) => {
       const source = await createSeededRuntime(surveySeeds);
-      const wiped = await createTestRuntime();
+      const emptyDevice = await createTestRuntime();
 
-      await importFiles(wiped, [await exportFile(source)]);
+      await importFiles(emptyDevice, [await exportFile(source)]);
 
-      expect(await readContents(wiped)).toEqual(await readContents(source));
+      expect(await readContents(emptyDevice)).toEqual(await readContents(source));
     }),
     PROPERTY_OPTIONS,
   );
@@ -132,11 +133,11 @@ test('importing an archive twice, in any two modes, changes nothing the second t
 
 test('an archive of several pages restores every record', async () => {
   const { runtime: source } = await createDevice(repeatSeed(2 * RECORDS_PER_PAGE + 1));
-  const wiped = await createTestRuntime();
+  const emptyDevice = await createTestRuntime();
 
-  await importFiles(wiped, [await exportFile(source)]);
+  await importFiles(emptyDevice, [await exportFile(source)]);
 
-  expect(await readContents(wiped)).toEqual(await readContents(source));
+  expect(await readContents(emptyDevice)).toEqual(await readContents(source));
 });
 
 test('text at its length limits survives a round trip', async () => {

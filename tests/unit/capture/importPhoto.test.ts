@@ -1,11 +1,10 @@
 import { BEE_SUGGESTIONS } from '../../../dev/fakes/fakeClassifier';
 import { findLatestDraft } from '../../../src/database/draftRepository';
 import { StorageFullError } from '../../../src/domain/errors';
-import { importPhoto } from '../../../src/operations/importPhoto';
 import { pickLibraryPhoto } from '../../../src/operations/pickLibraryPhoto';
-import { recoverPendingPick } from '../../../src/operations/recoverPendingPick';
 import { createTestRuntime, restartRuntime } from '../../support/createTestRuntime';
 import { seedSurvey } from '../../support/factories';
+import { importLibraryPhoto } from '../../support/importLibraryPhoto';
 
 let runtime;
 let target;
@@ -15,19 +14,13 @@ beforeEach(async () => {
   target = { surveyId: (await seedSurvey(runtime)).id };
 });
 
-async function importLibraryPhoto(libraryPhoto = {}) {
-  runtime.fakes.photoPicker.queuePhoto(libraryPhoto);
-  const photo = await runtime.services.photoPicker.pickPhoto();
-  return importPhoto(runtime, { source: 'library', ...photo }, target);
-}
-
 function readLatestDraft() {
   return runtime.database.read(findLatestDraft);
 }
 
 describe('importPhoto', () => {
   test('creates a draft with the suggestions, and no record', async () => {
-    const observationId = await importLibraryPhoto();
+    const observationId = await importLibraryPhoto(runtime, target);
 
     expect(await readLatestDraft()).toMatchObject({
       observation: { id: observationId },
@@ -36,26 +29,29 @@ describe('importPhoto', () => {
     expect(runtime.fakes.database.query('SELECT id FROM observations')).toEqual([]);
   });
 
-  test('writes the photo at 2048 pixels and its thumbnail, and releases the image', async () => {
-    await importLibraryPhoto();
+  test('writes the photo at 2048 pixels and its thumbnail', async () => {
+    await importLibraryPhoto(runtime, target);
 
-    expect(runtime.fakes.imageProcessor).toMatchObject({
-      savedJpegs: [
-        { width: 1536, height: 2048 },
-        { width: 256, height: 256 },
-      ],
-      openImageCount: 0,
-    });
+    expect(runtime.fakes.imageProcessor.savedJpegs).toMatchObject([
+      { width: 1536, height: 2048 },
+      { width: 256, height: 256 },
+    ]);
+  });
+
+  test('releases the decoded image', async () => {
+    await importLibraryPhoto(runtime, target);
+
+    expect(runtime.fakes.imageProcessor.openImageCount).toBe(0);
   });
 
   test('deletes the temporary files', async () => {
-    await importLibraryPhoto();
+    await importLibraryPhoto(runtime, target);
 
     expect(runtime.fakes.fileSystem.listFiles().filter((uri) => uri.includes('/cache/'))).toEqual([]);
   });
 
   test('keeps the photo through the cleanup of the next launch', async () => {
-    await importLibraryPhoto();
+    await importLibraryPhoto(runtime, target);
 
     await restartRuntime(runtime);
 
@@ -65,7 +61,7 @@ describe('importPhoto', () => {
   test('leaves no file when the database is full', async () => {
     runtime.fakes.database.setFull(true);
 
-    await expect(importLibraryPhoto()).rejects.toThrow(StorageFullError);
+    await expect(importLibraryPhoto(runtime, target)).rejects.toThrow(StorageFullError);
 
     expect(runtime.fakes.fileSystem.listFiles()).toEqual([]);
   });
@@ -73,14 +69,14 @@ describe('importPhoto', () => {
   test('leaves no file when the draft cannot be written', async () => {
     target = { surveyId: 'deleted-survey' };
 
-    await expect(importLibraryPhoto()).rejects.toThrow('FOREIGN KEY');
+    await expect(importLibraryPhoto(runtime, target)).rejects.toThrow('FOREIGN KEY');
 
     expect(runtime.fakes.fileSystem.listFiles()).toEqual([]);
   });
 });
 
-describe('recoverPendingPick', () => {
-  async function interruptPick(pendingPhoto) {
+describe('the recovery of a pending pick', () => {
+  async function relaunchDuringPick(pendingPhoto) {
     runtime.fakes.photoPicker.queueInterruption();
     void pickLibraryPhoto(runtime, target);
     await runtime.database.read(async () => undefined);
@@ -90,9 +86,7 @@ describe('recoverPendingPick', () => {
 
   test('creates a draft with the carry-over of the interrupted pick', async () => {
     target.carryOver = { flowerName: 'タンポポ', weather: 'rain' };
-    await interruptPick({});
-
-    await recoverPendingPick(runtime);
+    await relaunchDuringPick({});
 
     expect((await readLatestDraft()).observation).toMatchObject({
       surveyId: target.surveyId,
@@ -100,10 +94,8 @@ describe('recoverPendingPick', () => {
     });
   });
 
-  test('resolves without a draft when the photo is unreadable', async () => {
-    await interruptPick({ bytes: new Uint8Array(3) });
-
-    await recoverPendingPick(runtime);
+  test('creates no draft when the photo is unreadable', async () => {
+    await relaunchDuringPick({ bytes: new Uint8Array(3) });
 
     expect(await readLatestDraft()).toBeNull();
   });

@@ -33,7 +33,7 @@ describe('getCurrentLocation', () => {
     await expect(getCurrentLocation(runtime)).rejects.toMatchObject({ userMessage });
   });
 
-  test('refuses a stale fix', async () => {
+  test('rejects a stale fix', async () => {
     const timestampMs = runtime.fakes.clock.getCurrentTime().getTime() - MAX_FIX_AGE_MS - 1;
     location.position = { ...location.position, timestampMs };
 
@@ -42,7 +42,7 @@ describe('getCurrentLocation', () => {
     });
   });
 
-  test('refuses the position 0, 0', async () => {
+  test('rejects the position 0, 0', async () => {
     location.position = { latitude: 0, longitude: 0, accuracyM: 5 };
 
     await expect(getCurrentLocation(runtime)).rejects.toMatchObject({
@@ -82,11 +82,11 @@ describe('the fix of importShot', () => {
     return draft?.observation;
   }
 
-  test('goes to the draft', async () => {
+  test('is stored in the draft', async () => {
     expect(await deliverFix()).toMatchObject({ latitude: 35.685175, locationSource: 'device' });
   });
 
-  test('goes to a record that was saved in the meantime', async () => {
+  test('is stored in a record that was saved in the meantime', async () => {
     await saveObservation(runtime, shot.observationId, {});
 
     expect(await deliverFix()).toMatchObject({ latitude: 35.685175, locationSource: 'device' });

@@ -4,13 +4,13 @@ import { findObservation } from '../../../src/database/observationRepository';
 import { getSurvey } from '../../../src/database/surveyRepository';
 import { StorageFullError } from '../../../src/domain/errors';
 import { loadDraft, storeDraftEdits } from '../../../src/operations/drafts';
-import { importPhoto } from '../../../src/operations/importPhoto';
 import { updateObservations } from '../../../src/operations/observations';
 import { getTimestamp } from '../../../src/operations/runtime';
 import { saveObservation } from '../../../src/operations/saveObservation';
 import { deleteSurvey } from '../../../src/operations/surveys';
 import { createTestRuntime } from '../../support/createTestRuntime';
 import { seedObservation, seedSurvey } from '../../support/factories';
+import { importLibraryPhoto } from '../../support/importLibraryPhoto';
 
 let runtime;
 let survey;
@@ -29,9 +29,7 @@ describe('a new record', () => {
   let observationId;
 
   beforeEach(async () => {
-    runtime.fakes.photoPicker.queuePhoto();
-    const photo = await runtime.services.photoPicker.pickPhoto();
-    observationId = await importPhoto(runtime, { source: 'library', ...photo }, { surveyId: survey.id });
+    observationId = await importLibraryPhoto(runtime, { surveyId: survey.id });
   });
 
   test('is saved with its suggestions', async () => {
@@ -106,7 +104,7 @@ describe('a saved record', () => {
     expect((await readRecord(record.id)).updatedAt).toBe(getTimestamp(runtime));
   });
 
-  test('forgets an unsaved move to a survey that has been deleted', async () => {
+  test('drops an unsaved move to a survey that has been deleted', async () => {
     const river = await seedSurvey(runtime, '川原');
     await storeDraftEdits(runtime, record.id, { surveyId: river.id, memo: 'メモ' });
 

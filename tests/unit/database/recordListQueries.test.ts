@@ -1,11 +1,11 @@
 import { listObservationIds, loadRecordList } from '../../../src/database/recordListQueries';
 import { createTestRuntime } from '../../support/createTestRuntime';
-import { repeatSeed, seedObservations, seedSurvey } from '../../support/factories';
+import { repeatSeed, seedSurveyWithRecords } from '../../support/factories';
 
-async function createSurveyOf(seeds) {
+async function setUpSurvey(seeds) {
   const runtime = await createTestRuntime();
-  const { id: surveyId } = await seedSurvey(runtime);
-  const observations = await seedObservations(runtime, surveyId, seeds);
+  const { survey, observations } = await seedSurveyWithRecords(runtime, seeds);
+  const surveyId = survey.id;
   return {
     ids: observations.map((observation) => observation.id),
     loadList: (request = {}, cache = new Map()) =>
@@ -17,7 +17,7 @@ async function createSurveyOf(seeds) {
 }
 
 test('records are ordered by instant, not by local time', async () => {
-  const { ids, loadList } = await createSurveyOf([
+  const { ids, loadList } = await setUpSurvey([
     { observedAt: '2026-05-17T09:00:00-05:00' },
     { observedAt: '2026-05-17T20:00:00+09:00' },
   ]);
@@ -28,13 +28,13 @@ test('records are ordered by instant, not by local time', async () => {
 });
 
 test('a section counts its records beyond the limit', async () => {
-  const { loadList } = await createSurveyOf(repeatSeed(25));
+  const { loadList } = await setUpSurvey(repeatSeed(25));
 
   expect((await loadList()).items[0]).toMatchObject({ name: '2026-05-17', recordCount: 25 });
 });
 
 test('a flower section takes the most frequent spelling', async () => {
-  const { loadList } = await createSurveyOf([
+  const { loadList } = await setUpSurvey([
     { flowerName: 'タンポポ' },
     ...repeatSeed(2, { flowerName: 'たんぽぽ' }),
   ]);
@@ -45,8 +45,8 @@ test('a flower section takes the most frequent spelling', async () => {
   });
 });
 
-test('field case 15: a reload reads only the record that left the cache', async () => {
-  const { ids, loadList } = await createSurveyOf(repeatSeed(10));
+test('a reload reads only the record that left the cache', async () => {
+  const { ids, loadList } = await setUpSurvey(repeatSeed(10));
   const cache = new Map();
   await loadList({}, cache);
   cache.delete(ids[3]);
@@ -58,13 +58,13 @@ test('field case 15: a reload reads only the record that left the cache', async 
 });
 
 test('search treats SQL wildcards and quotes as text', async () => {
-  const { ids, listIds } = await createSurveyOf([{ memo: "100%'_" }, { memo: '1000' }]);
+  const { ids, listIds } = await setUpSurvey([{ memo: "100%'_" }, { memo: '1000' }]);
 
   expect(await listIds({ searchText: "0%'_" })).toEqual([ids[0]]);
 });
 
 test('search requires every term', async () => {
-  const { ids, listIds } = await createSurveyOf([
+  const { ids, listIds } = await setUpSurvey([
     { flowerName: 'タンポポ', insectName: 'アブ' },
     { flowerName: 'タンポポ' },
   ]);

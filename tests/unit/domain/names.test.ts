@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { findGroupKey, normalizeName, toNameKey, toSurveyNameKey } from '../../../src/domain/names';
 

@@ -1,6 +1,5 @@
 import { interceptStorageCalls } from '../../../dev/fakes/interceptStorageCalls';
 import { discardDraft, storeDraftEdits } from '../../../src/operations/drafts';
-import { importPhoto } from '../../../src/operations/importPhoto';
 import {
   deleteObservations,
   renameObservationName,
@@ -11,6 +10,7 @@ import { startApp } from '../../../src/operations/startApp';
 import { deleteSurvey } from '../../../src/operations/surveys';
 import { createTestRuntime, restartRuntime } from '../../support/createTestRuntime';
 import { seedObservations, seedSurvey } from '../../support/factories';
+import { importLibraryPhoto } from '../../support/importLibraryPhoto';
 import { listReferencedFiles } from './storageState';
 
 // Archive import has the same checks in tests/unit/archive/interruptedImport.test.ts.
@@ -20,14 +20,8 @@ const RECORD_IDS = ['record-1', 'record-2'];
 const DRAFT_ID = 'generated-1';
 const SUGGESTION = { rank: 1, label: 'diptera', confidence: 0.5, modelVersion: 'test' };
 
-async function importLibraryPhoto(runtime) {
-  runtime.fakes.photoPicker.queuePhoto();
-  const photo = await runtime.fakes.photoPicker.pickPhoto();
-  return importPhoto(runtime, { source: 'library', ...photo }, { surveyId: 'park' });
-}
-
 const OPERATIONS = {
-  'photo import': importLibraryPhoto,
+  'photo import': (runtime) => importLibraryPhoto(runtime, { surveyId: 'park' }),
   'draft update': (runtime) => storeDraftEdits(runtime, DRAFT_ID, { memo: 'メモ' }),
   'draft discard': (runtime) => discardDraft(runtime, DRAFT_ID),
   save: (runtime) => saveObservation(runtime, DRAFT_ID, { memo: 'メモ' }),
@@ -41,7 +35,7 @@ const OPERATIONS = {
 };
 
 /** Returns a device with two surveys, two records and one draft, whose ids are the same on each call. */
-async function createDevice() {
+async function createSeededDevice() {
   const device = await createTestRuntime();
   let idCount = 0;
   device.services.generateId = () => `generated-${(idCount += 1)}`;
@@ -52,7 +46,7 @@ async function createDevice() {
     'park',
     RECORD_IDS.map((id) => ({ id, flowerName: 'キク' })),
   );
-  await importLibraryPhoto(device);
+  await importLibraryPhoto(device, { surveyId: 'park' });
   device.fakes.clock.advance(1000);
   return device;
 }
@@ -63,7 +57,7 @@ function dumpTables({ fakes }) {
 
 /** Runs `operation` with `fault` at storage call `faultIndex`, then relaunches. A kill also stops every later call. */
 async function runWithFault(operation, fault, faultIndex) {
-  const device = await createDevice();
+  const device = await createSeededDevice();
   const { promise: killed, resolve: reportKill } = createDeferred();
   let callCount = null;
   const services = interceptStorageCalls(device.services, async () => {
@@ -99,7 +93,7 @@ describe.each(['failure', 'kill'])('after a %s at each storage call', (fault) =>
   test.each(Object.entries(OPERATIONS))(
     '%s is complete or absent, with exactly the referenced files',
     async (_name, operation) => {
-      const tablesBefore = dumpTables(await createDevice());
+      const tablesBefore = dumpTables(await createSeededDevice());
       const faultlessRun = await runWithFault(operation, 'none');
       const tablesAfter = dumpTables(faultlessRun.device);
       const allowedTables = {

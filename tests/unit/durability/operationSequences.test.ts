@@ -1,8 +1,7 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { listSurveyOverviews } from '../../../src/database/surveyOverviewQueries';
 import { discardDraft } from '../../../src/operations/drafts';
-import { importPhoto } from '../../../src/operations/importPhoto';
 import {
   deleteObservations,
   renameObservationName,
@@ -11,6 +10,7 @@ import {
 import { saveObservation } from '../../../src/operations/saveObservation';
 import { createSurvey, deleteSurvey } from '../../../src/operations/surveys';
 import { createTestRuntime, restartRuntime } from '../../support/createTestRuntime';
+import { importLibraryPhoto } from '../../support/importLibraryPhoto';
 import { listReferencedFiles } from './storageState';
 
 const FLOWER_NAMES = ['キク', 'アザミ', 'ユリ'];
@@ -37,12 +37,8 @@ const STEPS = {
   },
   async importPhoto({ runtime, model, survey }) {
     if (survey) {
-      runtime.fakes.photoPicker.queuePhoto();
-      const photo = { source: 'library', ...(await runtime.fakes.photoPicker.pickPhoto()) };
-      model.drafts.push({
-        id: await importPhoto(runtime, photo, { surveyId: survey.id }),
-        surveyId: survey.id,
-      });
+      const id = await importLibraryPhoto(runtime, { surveyId: survey.id });
+      model.drafts.push({ id, surveyId: survey.id });
     }
   },
   async saveDraft({ runtime, model, flowerName }) {

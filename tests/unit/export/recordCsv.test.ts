@@ -38,7 +38,7 @@ test('the file has a byte-order mark, the 13 columns, quoted cells and CRLF line
   );
 });
 
-test('field case 12: a memo with a comma, quotes and a line break is one cell', async () => {
+test('a memo with a comma, quotes and a line break is one cell', async () => {
   const memo = '黄色,"大きい"\n2匹';
 
   const { bytes } = await exportCsv([{ memo }]);
@@ -46,7 +46,7 @@ test('field case 12: a memo with a comma, quotes and a line break is one cell', 
   expect(parseCsv(bytes)).toEqual([expect.objectContaining({ memo })]);
 });
 
-test('field case 12: a file of several pages has one byte-order mark', async () => {
+test('a file of several pages has one byte-order mark', async () => {
   const { bytes } = await exportCsv(repeatSeed(RECORDS_PER_PAGE + 1));
 
   expect(
@@ -56,12 +56,16 @@ test('field case 12: a file of several pages has one byte-order mark', async () 
   ).toHaveLength(1);
 });
 
-test('field case 13: formulas stay text and a negative latitude stays a number', async () => {
-  const { bytes } = await exportCsv([
-    { memo: '=1+1', flowerName: '＝1＋1', latitude: -33.8, longitude: 151.2 },
-  ]);
+test('half-width and full-width formulas stay text', async () => {
+  const { bytes } = await exportCsv([{ memo: '=1+1', flowerName: '＝1＋1' }]);
 
-  expect(parseCsv(bytes)[0]).toMatchObject({ memo: "'=1+1", flower_name: "'＝1＋1", latitude: '-33.8' });
+  expect(parseCsv(bytes)[0]).toMatchObject({ memo: "'=1+1", flower_name: "'＝1＋1" });
+});
+
+test('a negative latitude stays a number', async () => {
+  const { bytes } = await exportCsv([{ latitude: -33.8, longitude: 151.2 }]);
+
+  expect(parseCsv(bytes)[0].latitude).toBe('-33.8');
 });
 
 test.each(['+1', '-1', '@SUM(A1)', '\t=1', '\r=1', ' =1', '=1\n2'])(

@@ -5,7 +5,7 @@ import { buildNetwork } from '../../../src/domain/network/buildNetwork';
 import { layoutNetwork } from '../../../src/domain/network/layoutNetwork';
 import { orderNetwork } from '../../../src/domain/network/ordering/orderNetwork';
 
-export const PHONE_FRAME = { width: 348, minHeight: 480 };
+const PHONE_FRAME = { width: 348, minHeight: 480 };
 export const PROPERTY_OPTIONS = { seed: 1, numRuns: 60 };
 
 /** `links` are `[plantName, insectName, recordCount, groupKey?]`. */

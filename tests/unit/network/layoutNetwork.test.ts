@@ -23,7 +23,7 @@ function listBoxes({ plants, insects }) {
   ]);
 }
 
-function doBoxesOverlap(a, b) {
+function areBoxesOverlapping(a, b) {
   return a.x < b.x + b.width && b.x < a.x + a.width && a.y < b.y + b.height && b.y < a.y + a.height;
 }
 
@@ -85,7 +85,7 @@ describe('labels', () => {
     assertForLayouts((layout) => {
       const boxes = listBoxes(layout);
 
-      expect(boxes.filter((a) => boxes.some((b) => a !== b && doBoxesOverlap(a, b)))).toEqual([]);
+      expect(boxes.filter((a) => boxes.some((b) => a !== b && areBoxesOverlapping(a, b)))).toEqual([]);
     }));
 
   test('every label and circle lies inside the layout', () =>

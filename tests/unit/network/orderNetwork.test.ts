@@ -23,19 +23,35 @@ test('each order is a permutation of its column', () =>
     PROPERTY_OPTIONS,
   ));
 
-test('sifting adds no crossing, and countCrossings changes by the true difference', () =>
+/** Returns how many crossings one sifting pass removes, by the definition and according to `countCrossings`. */
+function countRemovedCrossings(network) {
+  const layers = buildLayers(network);
+  const reportedCountBefore = countCrossings(layers);
+  const trueCountBefore = countLayerCrossings(network, layers);
+
+  siftLayer(layers.plants, layers.insects);
+  siftLayer(layers.insects, layers.plants);
+
+  return {
+    trueCount: trueCountBefore - countLayerCrossings(network, layers),
+    reportedCount: reportedCountBefore - countCrossings(layers),
+  };
+}
+
+test('sifting adds no crossing', () =>
   fc.assert(
     fc.property(networkArbitrary, (network) => {
-      const layers = buildLayers(network);
-      const countBefore = countCrossings(layers);
-      const trueCountBefore = countLayerCrossings(network, layers);
+      expect(countRemovedCrossings(network).trueCount).toBeGreaterThanOrEqual(0);
+    }),
+    PROPERTY_OPTIONS,
+  ));
 
-      siftLayer(layers.plants, layers.insects);
-      siftLayer(layers.insects, layers.plants);
+test('countCrossings changes by the true difference', () =>
+  fc.assert(
+    fc.property(networkArbitrary, (network) => {
+      const { reportedCount, trueCount } = countRemovedCrossings(network);
 
-      const removedCount = trueCountBefore - countLayerCrossings(network, layers);
-      expect(removedCount).toBeGreaterThanOrEqual(0);
-      expect(countBefore - countCrossings(layers)).toBe(removedCount);
+      expect(reportedCount).toBe(trueCount);
     }),
     PROPERTY_OPTIONS,
   ));

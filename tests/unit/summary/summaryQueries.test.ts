@@ -1,20 +1,17 @@
 import { loadSummary } from '../../../src/database/summaryQueries';
 import { createTestRuntime } from '../../support/createTestRuntime';
-import { repeatSeed, seedObservations, seedSurvey } from '../../support/factories';
+import { repeatSeed, seedSurveyWithRecords } from '../../support/factories';
 
-async function summarise(seeds) {
+async function loadSeededSummary(seeds) {
   const runtime = await createTestRuntime();
-  const survey = await seedSurvey(runtime);
-  const otherSurvey = await seedSurvey(runtime, '校庭');
-  await seedObservations(runtime, survey.id, seeds);
-  await seedObservations(runtime, otherSurvey.id, [
-    { flowerName: 'サクラ', insectGroup: 'ハチ目', timeSource: 'manual-needed' },
-  ]);
+  const { survey } = await seedSurveyWithRecords(runtime, seeds);
+  const otherSeed = { flowerName: 'サクラ', insectGroup: 'ハチ目', timeSource: 'manual-needed' };
+  await seedSurveyWithRecords(runtime, [otherSeed], '校庭');
   return runtime.database.read((sql) => loadSummary(sql, survey.id));
 }
 
 test('records of another survey are not counted', async () => {
-  expect(await summarise([])).toEqual({
+  expect(await loadSeededSummary([])).toEqual({
     totals: { recordCount: 0, flowerCount: 0, insectCount: 0 },
     groups: [],
     flowers: [],
@@ -25,7 +22,7 @@ test('records of another survey are not counted', async () => {
 });
 
 test('spellings of one flower are counted together under the most frequent one', async () => {
-  const { flowers } = await summarise([
+  const { flowers } = await loadSeededSummary([
     ...repeatSeed(2, { flowerName: 'たんぽぽ' }),
     { flowerName: 'タンポポ' },
   ]);
@@ -34,7 +31,7 @@ test('spellings of one flower are counted together under the most frequent one',
 });
 
 test('named flowers are listed by descending count', async () => {
-  const { flowers } = await summarise([
+  const { flowers } = await loadSeededSummary([
     { flowerName: 'アザミ' },
     ...repeatSeed(2, { flowerName: 'ユリ' }),
     {},
@@ -44,13 +41,13 @@ test('named flowers are listed by descending count', async () => {
 });
 
 test('only a bundled group has a groupKey', async () => {
-  const { groups } = await summarise([{ insectGroup: 'ハチ目' }, { insectGroup: 'バッタ目' }]);
+  const { groups } = await loadSeededSummary([{ insectGroup: 'ハチ目' }, { insectGroup: 'バッタ目' }]);
 
   expect(groups.map((group) => group.groupKey)).toEqual(['hymenoptera', null]);
 });
 
 test('hours are those of the recorded local time', async () => {
-  const { hours } = await summarise([
+  const { hours } = await loadSeededSummary([
     { observedAt: '2026-06-02T16:25:00-05:00' },
     { observedAt: '2026-06-02T16:59:59+09:00' },
     { observedAt: '2026-06-03T08:00:00+09:00' },
@@ -63,7 +60,7 @@ test('hours are those of the recorded local time', async () => {
 });
 
 test('days are those of the recorded local time', async () => {
-  const { days } = await summarise([
+  const { days } = await loadSeededSummary([
     { observedAt: '2026-08-01T08:30:00+09:00' },
     { observedAt: '2026-07-31T23:30:00-05:00' },
   ]);
@@ -75,7 +72,7 @@ test('days are those of the recorded local time', async () => {
 });
 
 test('records whose time needs confirmation are counted', async () => {
-  const summary = await summarise([{ timeSource: 'manual-needed' }, { timeSource: 'manual' }]);
+  const summary = await loadSeededSummary([{ timeSource: 'manual-needed' }, { timeSource: 'manual' }]);
 
   expect(summary.unconfirmedTimeCount).toBe(1);
 });

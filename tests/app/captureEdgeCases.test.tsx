@@ -11,12 +11,13 @@ import {
   saveRecord,
   shootPhoto,
 } from '../support/captureActions';
+import { SURVEY_NAME } from '../support/factories';
 import { enterText, openSurvey, pressButton } from '../support/renderApp';
-import { renderSurvey, SURVEY_NAME } from '../support/renderSurvey';
+import { renderSurvey } from '../support/renderSurvey';
 
 const LONG_TEST_TIMEOUT_MS = 240_000;
 
-test('case 1: an EXIF time with an offset keeps that offset and is shown as recorded', async () => {
+test('an EXIF time with an offset keeps that offset and is shown as recorded', async () => {
   const { fakes } = await renderSurvey([]);
 
   await pickPhoto(fakes, { exif: { DateTimeOriginal: '2026:06:02 16:25:00', OffsetTimeOriginal: '-05:00' } });
@@ -26,7 +27,7 @@ test('case 1: an EXIF time with an offset keeps that offset and is shown as reco
   expect(listSavedRecords(fakes)[0].observedAt).toBe('2026-06-02T16:25:00-05:00');
 });
 
-test('case 2: an EXIF time without an offset gets the device offset and is listed under its local date', async () => {
+test('an EXIF time without an offset gets the device offset and is listed under its local date', async () => {
   const { fakes } = await renderSurvey([]);
 
   await pickPhoto(fakes, { exif: { DateTimeOriginal: '2026:08:01 08:30:00' } });
@@ -36,7 +37,7 @@ test('case 2: an EXIF time without an offset gets the device offset and is liste
   expect(listSavedRecords(fakes)[0].observedAt).toBe('2026-08-01T08:30:00+09:00');
 });
 
-test('case 3: redacted GPS tags give the banner and no position', async () => {
+test('redacted GPS tags give the banner and no position', async () => {
   const { fakes } = await renderSurvey([]);
 
   await pickPhoto(fakes, {
@@ -50,7 +51,7 @@ test('case 3: redacted GPS tags give the banner and no position', async () => {
   ]);
 });
 
-test('case 5: a library photo without GPS requests no fix', async () => {
+test('a library photo without GPS requests no fix', async () => {
   const { fakes } = await renderSurvey([]);
 
   await pickPhoto(fakes);
@@ -59,7 +60,7 @@ test('case 5: a library photo without GPS requests no fix', async () => {
   expect(fakes.location).toMatchObject({ permissionRequestCount: 0, fixRequestCount: 0 });
 });
 
-test('case 6: two shots each get their own fix, even when both arrive during the second', async () => {
+test('two shots each get their own fix, even when both arrive during the second', async () => {
   const { fakes } = await renderSurvey([]);
   fakes.location.mode = 'manual';
   await shootPhoto();
@@ -75,7 +76,7 @@ test('case 6: two shots each get their own fix, even when both arrive during the
   expect(listSavedRecords(fakes).map((record) => record.latitude)).toEqual([35.1, 35.2]);
 });
 
-test('case 7: a fix does not replace typed coordinates', async () => {
+test('a fix does not replace typed coordinates', async () => {
   const { fakes } = await renderSurvey([]);
   fakes.location.mode = 'manual';
   await shootPhoto();
@@ -90,7 +91,7 @@ test('case 7: a fix does not replace typed coordinates', async () => {
   ]);
 });
 
-test('case 8: after a process kill, the next launch offers the photo and the typed memo', async () => {
+test('after a process kill, the next launch offers the photo and the typed memo', async () => {
   const { fakes, relaunch } = await renderSurvey([]);
   await shootPhoto();
   await enterText('メモ', '花粉だんご');
@@ -105,7 +106,7 @@ test('case 8: after a process kill, the next launch offers the photo and the typ
   expect(fakes.fileSystem.listDocumentPaths()).toContain(record.photoPath);
 });
 
-test('case 9: the photo loads after the documents directory has moved', async () => {
+test('the photo loads after the documents directory has moved', async () => {
   const { fakes, relaunch } = await renderSurvey([]);
   await shootPhoto();
   await saveRecord();
@@ -120,7 +121,7 @@ test('case 9: the photo loads after the documents directory has moved', async ()
 });
 
 test(
-  'case 10: 20 saved and 20 discarded photos leave only the files of the 20 records',
+  '20 saved and 20 discarded photos leave only the files of the 20 records',
   async () => {
     const { fakes } = await renderSurvey([]);
     await pressButton('とる');
@@ -141,7 +142,7 @@ test(
   LONG_TEST_TIMEOUT_MS,
 );
 
-test('case 14: a name is neither normalised nor truncated before it is saved', async () => {
+test('a name is neither normalised nor truncated before it is saved', async () => {
   const { fakes } = await renderSurvey([]);
   await shootPhoto();
   const input = screen.getByLabelText('花の名前');
