@@ -10,8 +10,7 @@ export async function openSqlConnection(): Promise<SqlConnection> {
   return {
     execute: (sql) => database.execAsync(sql),
     async run(sql, parameters = []) {
-      const { changes } = await database.runAsync(sql, parameters);
-      return { changedRowCount: changes };
+      await database.runAsync(sql, parameters);
     },
     getAll: (sql, parameters = []) => database.getAllAsync(sql, parameters),
     close: () => database.closeAsync(),

@@ -9,7 +9,7 @@ export type SqlValue = string | number | null;
 export interface SqlConnection {
   /** Runs one or more statements without parameters. */
   execute(sql: string): Promise<void>;
-  run(sql: string, parameters?: SqlValue[]): Promise<{ changedRowCount: number }>;
+  run(sql: string, parameters?: SqlValue[]): Promise<void>;
   getAll<Row>(sql: string, parameters?: SqlValue[]): Promise<Row[]>;
   close(): Promise<void>;
 }

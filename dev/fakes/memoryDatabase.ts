@@ -22,14 +22,14 @@ export function createMemoryDatabase(filePath?: string): MemoryDatabase {
 
   let isFull = false;
 
-  function run(sql: string, parameters?: SqlValue[]): number {
+  function run(sql: string, parameters?: SqlValue[]): void {
     if (isFull) {
       // max_page_count alone lets small rows into existing pages, so this statement requests new ones.
       sqlite.exec(
         'CREATE TABLE overflow AS SELECT zeroblob((page_count + 1) * page_size) FROM pragma_page_count, pragma_page_size',
       );
     }
-    return sqlite.run(sql, parameters).changes;
+    sqlite.run(sql, parameters);
   }
 
   const database: MemoryDatabase = {
@@ -51,7 +51,7 @@ export function createMemoryDatabase(filePath?: string): MemoryDatabase {
       sqlite.exec('PRAGMA foreign_keys = OFF');
       return {
         execute: async (sql) => sqlite.exec(sql),
-        run: async (sql, parameters) => ({ changedRowCount: run(sql, parameters) }),
+        run: async (sql, parameters) => run(sql, parameters),
         getAll: async (sql, parameters) => database.query(sql, parameters),
         close: async () => undefined,
       };

@@ -1,14 +1,18 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { TEXT_STYLES } from '../../constants/fonts';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../constants/spacing';
 import { NETWORK_STRINGS } from '../data/strings/network';
+import { countCodePoints } from '../domain/names';
+import { getValueRange } from '../domain/numbers';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Sprite } from './Sprite';
 import { Touchable } from './Touchable';
 
 const SPRITE_SIZE = 32;
+const MAX_NAME_WIDTH = '40%';
 
 export interface CountBarItem {
   key: string;
@@ -23,12 +27,14 @@ interface CountBarRowProps {
   item: CountBarItem;
   /** The count of a full-length bar. */
   maxCount: number;
+  /** The same in every row, so that the bars align. Defaults to the maximum. */
+  nameWidth?: number;
   /** Without it the row is static text. */
   onPress?(): void;
 }
 
 /** One row, labelled like `タンポポ、9回`. A virtualised list renders it directly. */
-export function CountBarRow({ item, maxCount, onPress }: CountBarRowProps): ReactElement {
+export function CountBarRow({ item, maxCount, nameWidth, onPress }: CountBarRowProps): ReactElement {
   const countText = NETWORK_STRINGS.formatVisitCount(item.count);
   const label = `${item.name}、${countText}`;
   const content = (
@@ -38,7 +44,11 @@ export function CountBarRow({ item, maxCount, onPress }: CountBarRowProps): Reac
       ) : (
         <Sprite source={item.sprite} size={SPRITE_SIZE} />
       )}
-      <AppText variant="caption" numberOfLines={3} style={styles.name}>
+      <AppText
+        variant="caption"
+        numberOfLines={3}
+        style={{ width: nameWidth ?? MAX_NAME_WIDTH, maxWidth: MAX_NAME_WIDTH }}
+      >
         {item.name}
       </AppText>
       <View style={styles.track}>
@@ -73,6 +83,9 @@ export function CountBarList<Item extends CountBarItem>({
   onPressItem,
 }: CountBarListProps<Item>): ReactElement {
   const maxCount = Math.max(1, ...items.map((item) => item.count));
+  const { fontScale } = useWindowDimensions();
+  const [, longestNameLength] = getValueRange(items.map((item) => countCodePoints(item.name)));
+  const nameWidth = (longestNameLength + 1) * TEXT_STYLES.caption.fontSize * fontScale;
   return (
     <View>
       {items.map((item) => (
@@ -80,6 +93,7 @@ export function CountBarList<Item extends CountBarItem>({
           key={item.key}
           item={item}
           maxCount={maxCount}
+          nameWidth={nameWidth}
           onPress={onPressItem && (() => onPressItem(item))}
         />
       ))}
@@ -95,8 +109,6 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     paddingVertical: SPACING.xxs,
   },
-  // A fixed fraction of the row, so that every bar starts at the same position.
-  name: { width: '40%' },
   track: { flex: 1 },
   bar: { height: 14, minWidth: RADII.bar, borderRadius: RADII.bar },
   count: { minWidth: 44 },

@@ -59,6 +59,12 @@ function LatestDraftDialog(): ReactElement | null {
   }
   const { id: observationId, surveyId } = query.data.observation;
 
+  async function discardOfferedDraft(): Promise<void> {
+    await discardDraft(runtime, observationId);
+    // Another draft would appear under the same button, where a double tap would discard it unseen.
+    dispatch(postponeRecovery());
+  }
+
   function resumeDraft(): void {
     navigation.navigate('SurveyDetail', { surveyId });
     navigation.navigate('RecordEditor', { observationId });
@@ -74,7 +80,7 @@ function LatestDraftDialog(): ReactElement | null {
           label={DRAFT_RECOVERY_STRINGS.discard}
           variant="outlined"
           isBusy={action.isRunning}
-          onPress={() => action.run(() => discardDraft(runtime, observationId))}
+          onPress={() => action.run(discardOfferedDraft)}
         />,
         <Button
           key="resume"

@@ -20,7 +20,7 @@ import { SegmentedControl } from './SegmentedControl';
 interface InsectFieldTabsProps<Result> {
   surveyId: string;
   /** Runs while the loading state is shown, so that it delays no render. It must keep its identity. */
-  analyse(network: Network): Result;
+  analyseNetwork(network: Network): Result;
   /** Called only for a network with edges. */
   children(tab: { field: InsectField; network: Network; result: Result }): ReactNode;
 }
@@ -28,7 +28,7 @@ interface InsectFieldTabsProps<Result> {
 /** Shows an analysis of a survey's network by insect name or by group. It opens on groups when only they have edges. */
 export function InsectFieldTabs<Result>({
   surveyId,
-  analyse,
+  analyseNetwork,
   children,
 }: InsectFieldTabsProps<Result>): ReactElement {
   const navigation = useNavigation();
@@ -39,11 +39,11 @@ export function InsectFieldTabs<Result>({
       const byGroup = await loadNetwork(sql, surveyId, 'insectGroup');
       return {
         defaultField: await findDefaultInsectField(sql, surveyId),
-        insectName: { network: byName, result: analyse(byName) },
-        insectGroup: { network: byGroup, result: analyse(byGroup) },
+        insectName: { network: byName, result: analyseNetwork(byName) },
+        insectGroup: { network: byGroup, result: analyseNetwork(byGroup) },
       };
     },
-    [surveyId, analyse],
+    [surveyId, analyseNetwork],
   );
 
   function renderEmptyState(field: InsectField): ReactElement {

@@ -1,5 +1,6 @@
 import type { NormalizedRect, Size } from '../../types/services';
-import { clamp, toContentPoint, type Transform } from './panZoom';
+import { clamp } from './numbers';
+import { toContentPoint, type Transform } from './panZoom';
 
 /** Returns the part of a photo of `photoSize` that `transform` puts inside a frame of `frameSize`. */
 export function getFramedRegion(transform: Transform, photoSize: Size, frameSize: Size): NormalizedRect {

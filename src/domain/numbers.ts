@@ -9,3 +9,8 @@ export function getValueRange(values: readonly number[]): [min: number, max: num
     values.reduce((max, value) => Math.max(max, value), -Infinity),
   ];
 }
+
+export function clamp(value: number, min: number, max: number): number {
+  'worklet';
+  return Math.min(Math.max(value, min), max);
+}

@@ -1,4 +1,5 @@
 import type { Size } from '../../types/services';
+import { clamp } from './numbers';
 
 // These functions are worklets, because gestures call them on the UI thread.
 
@@ -17,11 +18,6 @@ export interface PanZoomLimits {
   viewportSize: Size;
   minScale: number;
   maxScale: number;
-}
-
-export function clamp(value: number, min: number, max: number): number {
-  'worklet';
-  return Math.min(Math.max(value, min), max);
 }
 
 /** Returns the allowed offsets on one axis. Content that is shorter than the viewport is centred. */

@@ -7,6 +7,7 @@ import {
   openSurvey,
   pressButton,
   setPreviewParameters,
+  scrollToText,
   test,
 } from '../browser/support';
 
@@ -36,10 +37,6 @@ async function openSavedRecord(page, sample, surveyName) {
 
 function getField(page, name) {
   return page.getByRole('textbox', { name });
-}
-
-function scrollTo(page, text) {
-  return () => getVisibleText(page, text).evaluate((element) => element.scrollIntoView());
 }
 
 test('camera and photo processing', async ({ page }) => {
@@ -86,7 +83,7 @@ test('new record and save and continue', async ({ page }) => {
   await page.getByRole('radio', { name: 'していたこと、花粉' }).click();
   await page.getByRole('radio', { name: '天気、晴れ' }).click();
   await getField(page, 'メモ').fill('後ろ足に黄色い花粉だんごをつけていた。');
-  await captureScreen(page, 'editor-bottom', scrollTo(page, '場所'));
+  await captureScreen(page, 'editor-bottom', () => scrollToText(page, '場所'));
   await pressButton(page, '保存して次へ');
   await captureScreen(page, 'camera-carry-over');
   await pressButton(page, '写真をとる');
@@ -109,7 +106,7 @@ test('editor dialogs and errors', async ({ page }) => {
   await pressButton(page, 'いまの位置をつかう');
   await getField(page, '緯度').fill('91');
   await pressButton(page, '保存');
-  await captureScreen(page, 'editor-position-errors', scrollTo(page, '場所'));
+  await captureScreen(page, 'editor-position-errors', () => scrollToText(page, '場所'));
 });
 
 test('no suggestion while locating', async ({ page }) => {
@@ -140,7 +137,7 @@ test('draft recovery', async ({ page }) => {
 test('saved record with long text', async ({ page }) => {
   await openSavedRecord(page, 'long-text', /みどり市立/);
   await captureScreen(page, 'editor-long-text');
-  await captureScreen(page, 'editor-long-text-bottom', scrollTo(page, '場所'));
+  await captureScreen(page, 'editor-long-text-bottom', () => scrollToText(page, '場所'));
   await pressButton(page, 'この記録を削除');
   await captureScreen(page, 'editor-delete');
 });
@@ -148,4 +145,15 @@ test('saved record with long text', async ({ page }) => {
 test('saved record without its photo', async ({ page }) => {
   await openSavedRecord(page, 'missing-photo', '写真のない調査');
   await captureScreen(page, 'editor-missing-photo');
+});
+
+test('date picker and a group that disagrees with the dictionary', async ({ page }) => {
+  await openPreview(page, {
+    surveys: [{ name: '公園', records: [{ insectName: 'ナミハナアブ', insectGroup: 'ハチ目' }] }],
+  });
+  await openSurvey(page, '公園');
+  await pressButton(page, /^ナミハナアブ/);
+  await captureScreen(page, 'editor-group-mismatch', () => scrollToText(page, '花の名前'));
+  await pressButton(page, /^日時/);
+  await captureScreen(page, 'editor-date-picker');
 });

@@ -1,4 +1,4 @@
-import { captureScreen, getVisibleText, openPreview, pressButton, test } from '../browser/support';
+import { captureScreen, openPreview, pressButton, scrollToText, test } from '../browser/support';
 
 /** The file name, the title, and a text near the middle of each page. */
 const TOPICS = [
@@ -13,26 +13,19 @@ const TOPICS = [
   ['safety', 'ハチに気をつけよう', 'さされてしまったら'],
 ];
 
-function scrollTo(page, text, block) {
-  return getVisibleText(page, text).evaluate(
-    (element, position) => element.scrollIntoView({ block: position }),
-    block,
-  );
-}
-
 test('guide', async ({ page }) => {
   await openPreview(page);
   await pressButton(page, '虫のガイド');
   await captureScreen(page, 'guide');
-  await captureScreen(page, 'guide-end', () => scrollTo(page, 'ハチに気をつけよう', 'center'));
+  await captureScreen(page, 'guide-end', () => scrollToText(page, 'ハチに気をつけよう', 'center'));
 
   for (const [name, title, middleText] of TOPICS) {
     await pressButton(page, title);
     await captureScreen(page, `guide-${name}`);
-    await captureScreen(page, `guide-${name}-scrolled`, () => scrollTo(page, middleText, 'center'));
+    await captureScreen(page, `guide-${name}-scrolled`, () => scrollToText(page, middleText, 'center'));
     await pressButton(page, 'もどる');
   }
 
   await pressButton(page, 'ハチに気をつけよう');
-  await captureScreen(page, 'guide-safety-end', () => scrollTo(page, /119番/, 'start'));
+  await captureScreen(page, 'guide-safety-end', () => scrollToText(page, /119番/, 'start'));
 });

@@ -5,6 +5,7 @@ import {
   openSurvey,
   pressButton,
   setPreviewParameters,
+  scrollToText,
   test,
 } from '../browser/support';
 
@@ -25,16 +26,11 @@ async function openSummary(page, sample) {
   await getVisibleText(page, 'どのなかまが多い？').waitFor();
 }
 
-function scrollTo(page, text, block = 'start') {
-  return () =>
-    getVisibleText(page, text).evaluate((element, block) => element.scrollIntoView({ block }), block);
-}
-
 for (const sample of ['class', 'one-link', 'unnamed', 'long-text', 'large-web', 'many-records']) {
   test(`summary of ${sample}`, async ({ page }) => {
     await openSummary(page, sample);
     await captureScreen(page, `summary-${sample}`);
-    await captureScreen(page, `summary-${sample}-end`, scrollTo(page, 'くわしい数字'));
+    await captureScreen(page, `summary-${sample}-end`, () => scrollToText(page, 'くわしい数字'));
   });
 }
 
@@ -53,7 +49,9 @@ for (const sample of ['class', 'one-link', 'long-text', 'large-web']) {
     await pressButton(page, 'くわしい数字');
     await getVisibleText(page, 'つながりの多さ').waitFor();
     await captureScreen(page, `indices-${sample}`);
-    await captureScreen(page, `indices-${sample}-end`, scrollTo(page, '種類ごとのこだわり', 'center'));
+    await captureScreen(page, `indices-${sample}-end`, () =>
+      scrollToText(page, '種類ごとのこだわり', 'center'),
+    );
   });
 }
 

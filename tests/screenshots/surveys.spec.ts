@@ -120,3 +120,10 @@ test('long text and missing photos', async ({ page }) => {
   await getVisibleText(page, /^みどり市立/).click();
   await captureScreen(page, 'detail-long-text');
 });
+
+test('records that the network omits', async ({ page }) => {
+  await openParkSurvey(page);
+  await pressButton(page, 'つながり');
+  await pressButton(page, /^名前がそろっていない/);
+  await captureScreen(page, 'record-list');
+});

@@ -11,7 +11,7 @@ export const CAMERA_STRINGS = {
   permissionBubble: 'カメラを使わせてね',
   permissionTitle: 'カメラが使えません',
   permissionAskMessage: 'カメラの使用を許可してください。\n写真は外に送られません。',
-  permissionSettingsMessage: '端末の「設定」でカメラを許可してください。\nアルバムの写真でも記録できます。',
+  permissionSettingsMessage: '端末の「設定」でカメラを許可してね。\nアルバムの写真でも記録できます。',
   allowCamera: 'カメラを許可する',
   openSettings: '設定をひらく',
   errorBubble: 'あれれ、うつらないよ',

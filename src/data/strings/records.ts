@@ -36,7 +36,7 @@ export const SELECTION_STRINGS = {
   fieldPickerTitle: 'どれをなおしますか？',
   nameDialogTitle: 'まとめて名前を入れる',
   changeConfirm: 'かえる',
-  changeMessage: 'いま入っている内容は、おきかわります。',
+  changeMessage: 'いまの内容は、おきかわります。',
   formatTitle: (count: number): string => (count === 0 ? '記録をえらぶ' : `${count}件をえらんだ`),
   formatChangeTitle: (count: number, fieldLabel: string, value: string): string =>
     `${count}件の${fieldLabel}を\n${value === '' ? '消しますか' : `「${value}」にしますか`}？`,
@@ -45,23 +45,24 @@ export const SELECTION_STRINGS = {
     `${count}件を「${surveyName}」に\nうつしますか？`,
   formatMoved: (count: number): string => `${count}件をうつしました`,
   formatDeleteTitle: (count: number): string => `${count}件の記録を削除しますか？`,
-  deleteMessage: 'えらんだ記録と写真が消えます。もとにはもどせません。',
+  deleteMessage: 'えらんだ記録と写真が消えます。\nもとにはもどせません。',
   formatDeleted: (count: number): string => `${count}件を削除しました`,
 } as const;
 
 export const NAME_MANAGER_STRINGS = {
   title: '名前をなおす',
-  introduction: '名前をおすと、その名前の記録をまとめてなおせます。',
-  emptyBubble: '記録に名前を入れると、\nここにならぶよ',
+  introduction: '名前をおすと、記録をまとめてなおせます。',
+  emptyBubble: 'なんの花かな？\nなんの虫かな？',
+  emptyMessage: '記録に名前を入れると、\nここにならびます。',
   emptyTitle: '名前はまだありません',
   renameConfirm: 'なおす',
   nameRequired: '名前を入れてください',
   mergeConfirm: 'まとめる',
   formatVariants: (variants: readonly { name: string; recordCount: number }[]): string =>
     `書き方：${variants.map(({ name, recordCount }) => `${name} ${recordCount}件`).join('、')}`,
-  formatRenameTitle: (name: string, count: number): string => `「${name}」${count}件の名前をなおす`,
-  formatMergeTitle: (targetName: string): string => `「${targetName}」にまとめますか？`,
+  formatRenameTitle: (name: string, count: number): string => `「${name}」${count}件の\n名前をなおす`,
+  formatMergeTitle: (targetName: string): string => `「${targetName}」に\nまとめますか？`,
   formatMergeMessage: (name: string, count: number, targetName: string, targetCount: number): string =>
-    `「${name}」の${count}件が「${targetName}」になり、あわせて${count + targetCount}件になります。もとにはもどせません。`,
+    `「${name}」の${count}件が「${targetName}」になり、あわせて${count + targetCount}件になります。\nもとにはもどせません。`,
   formatRenamed: (name: string): string => `「${name}」になおしました`,
 } as const;

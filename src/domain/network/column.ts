@@ -1,6 +1,6 @@
 import { COLORS } from '../../../constants/colors';
 import type { NetworkNode } from '../../../types/network';
-import { clamp } from '../panZoom';
+import { clamp } from '../numbers';
 import { estimateTextWidth, LABEL_LINE_HEIGHT, wrapName } from './labelText';
 import type { LabelPlacement, LayoutNode, Side } from './layoutTypes';
 import { getInsectColor, type Scale } from './scales';

@@ -1,5 +1,6 @@
 import type { Rect } from '../../../types/services';
-import { clamp, type Point } from '../panZoom';
+import { clamp } from '../numbers';
+import { type Point } from '../panZoom';
 import { getCurvePoint } from './edgeCurve';
 import type { LayoutEdge, LayoutNode, NetworkLayout } from './layoutTypes';
 import { isEdgeSelected, type Selection } from './selection';

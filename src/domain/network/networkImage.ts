@@ -1,5 +1,5 @@
 import type { Size } from '../../../types/services';
-import { clamp } from '../panZoom';
+import { clamp } from '../numbers';
 import { layoutNetwork } from './layoutNetwork';
 import type { OrderedNetwork } from './ordering/orderNetwork';
 import { renderDiagramSvg, type DiagramOptions, type DiagramSvg } from './renderDiagramSvg';

@@ -1,5 +1,6 @@
 import type { Size } from '../../../types/services';
-import { clamp, type Transform } from '../panZoom';
+import { clamp } from '../numbers';
+import { type Transform } from '../panZoom';
 import type { LayoutNode, NetworkLayout, Slice } from './layoutTypes';
 import { isEdgeSelected, type Selection } from './selection';
 import { getNodeExtent } from './shapes';

@@ -1,6 +1,6 @@
 import { COLORS, GROUP_COLORS } from '../../../constants/colors';
 import { FONT_FAMILIES } from '../../../constants/fonts';
-import { clamp } from '../panZoom';
+import { clamp } from '../numbers';
 import { getPathData } from './edgeCurve';
 import { LABEL_FONT_SIZE, LABEL_LINE_HEIGHT } from './labelText';
 import type { LabelPlacement, LayoutEdge, LayoutNode, Slice } from './layoutTypes';

@@ -7,7 +7,7 @@ import type { CaptureTarget } from '../../../types/capture';
 import type { CameraHandle } from '../../../types/services';
 import { Banner } from '../../components/Banner';
 import { CarryOverCaption } from '../../components/CarryOverCaption';
-import { clamp } from '../../domain/panZoom';
+import { clamp } from '../../domain/numbers';
 import { useAppServices } from '../../hooks/useAppRuntime';
 import { ShutterBar } from './ShutterBar';
 import type { Shutter } from './useShutter';

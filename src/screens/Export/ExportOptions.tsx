@@ -8,8 +8,8 @@ import { RadioCard } from '../../components/RadioCard';
 import { RowGroup } from '../../components/RowGroup';
 import { SectionLabel } from '../../components/SectionLabel';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { FIELD_LABELS } from '../../data/strings/common';
 import { EXPORT_FORMAT_STRINGS, EXPORT_STRINGS } from '../../data/strings/export';
+import { INSECT_FIELD_OPTIONS } from '../../data/strings/network';
 import { EXPORT_FORMATS, type ExportFormat, type ExportRequest } from '../../operations/export/exportRequest';
 
 const FORMAT_ICONS: Record<ExportFormat, IconName> = {
@@ -18,11 +18,6 @@ const FORMAT_ICONS: Record<ExportFormat, IconName> = {
   matrix: 'grid-outline',
   darwinCore: 'flask-outline',
 };
-
-const INSECT_FIELD_OPTIONS = [
-  { value: 'insectName', label: FIELD_LABELS.insectName },
-  { value: 'insectGroup', label: FIELD_LABELS.insectGroup },
-] as const;
 
 interface ExportOptionsProps {
   request: ExportRequest;

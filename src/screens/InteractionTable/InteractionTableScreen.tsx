@@ -27,7 +27,7 @@ export function InteractionTableScreen({ navigation, route }: ScreenProps<'Inter
 
   return (
     <Screen title={TABLE_STRINGS.title}>
-      <InsectFieldTabs surveyId={surveyId} analyse={buildInteractionTable}>
+      <InsectFieldTabs surveyId={surveyId} analyseNetwork={buildInteractionTable}>
         {({ field, network: { excludedRecordCount }, result: table }) => (
           <View style={styles.content}>
             <TableCard table={table} onPressPair={(plant, insect) => openRecords(field, plant, insect)} />

@@ -59,7 +59,11 @@ function NameList({ surveyId, field }: NameListProps): ReactElement {
     <QueryView query={query}>
       {(surveyNames) =>
         surveyNames.length === 0 ? (
-          <EmptyState bubbleText={NAME_MANAGER_STRINGS.emptyBubble} title={NAME_MANAGER_STRINGS.emptyTitle} />
+          <EmptyState
+            bubbleText={NAME_MANAGER_STRINGS.emptyBubble}
+            title={NAME_MANAGER_STRINGS.emptyTitle}
+            message={NAME_MANAGER_STRINGS.emptyMessage}
+          />
         ) : (
           <>
             <FlashList

@@ -63,12 +63,12 @@ export function SelectionPanel({
   const insets = useSafeAreaInsets();
   const filter = useMemo(() => toRecordFilter(selection, view.insectField, view.filter), [selection, view]);
   const latestRecord = useLatestRecord(surveyId, filter);
-  const close = (): void => onSelect(null);
-  useAndroidBackButton(close);
+  const closePanel = (): void => onSelect(null);
+  useAndroidBackButton(closePanel);
   useAnnouncement(`${title}、${summary}`);
 
   return (
-    <View style={[styles.panel, { marginBottom: -insets.bottom }]} onAccessibilityEscape={close}>
+    <View style={[styles.panel, { marginBottom: -insets.bottom }]} onAccessibilityEscape={closePanel}>
       <ScrollView
         key={JSON.stringify(selection)}
         bounces={false}
@@ -81,7 +81,7 @@ export function SelectionPanel({
         />
         <SelectionRows rows={rows} onSelect={onSelect} />
       </ScrollView>
-      <Touchable label={NETWORK_STRINGS.clearSelection} onPress={close} style={styles.closeButton}>
+      <Touchable label={NETWORK_STRINGS.clearSelection} onPress={closePanel} style={styles.closeButton}>
         <Icon name="chevron-down" color={COLORS.textSecondary} />
       </Touchable>
     </View>

@@ -16,7 +16,7 @@ import { SpecialisationCard } from './SpecialisationCard';
 export function NetworkIndicesScreen({ route }: ScreenProps<'NetworkIndices'>): ReactElement {
   return (
     <Screen title={INDEX_STRINGS.title}>
-      <InsectFieldTabs surveyId={route.params.surveyId} analyse={computeIndices}>
+      <InsectFieldTabs surveyId={route.params.surveyId} analyseNetwork={computeIndices}>
         {({ field, network, result: indices }) => (
           <ScrollView contentContainerStyle={layoutStyles.scrollContent}>
             <AppText variant="caption" color={COLORS.textSecondary}>

@@ -47,7 +47,7 @@ export function DetailRows({ form, onEditTime }: DetailRowsProps): ReactElement 
         <SurveyPickerSheet
           selectedSurveyId={surveyId}
           onSelect={({ id }) => {
-            form.update({ surveyId: id });
+            form.updateEdits({ surveyId: id });
             setIsPickingSurvey(false);
           }}
           onClose={() => setIsPickingSurvey(false)}

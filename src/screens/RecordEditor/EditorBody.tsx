@@ -50,7 +50,10 @@ export function EditorBody({ form, fieldScroll, isLocating, footerHeight }: Edit
   const isLandscape = width > height;
 
   function confirmTime(pickerDate: Date): void {
-    form.update({ observedAt: applyPickerDate(form.values.observedAt, pickerDate), timeSource: 'manual' });
+    form.updateEdits({
+      observedAt: applyPickerDate(form.values.observedAt, pickerDate),
+      timeSource: 'manual',
+    });
     setIsPickingTime(false);
   }
 

@@ -33,7 +33,7 @@ export function EditorFields({
   onFrameInsect,
   onEditTime,
 }: EditorFieldsProps): ReactElement {
-  const { values, errors, update } = form;
+  const { values, errors, updateEdits } = form;
   const { surveyId, insectGroup } = values;
   // A group that one dictionary insect filled is replaced by the next, unlike one that the user chose.
   const [filledGroup, setFilledGroup] = useState<string | null>(null);
@@ -44,7 +44,7 @@ export function EditorFields({
   function fillGroup(displayName: string): void {
     if (insectGroup === null || insectGroup === filledGroup) {
       setFilledGroup(displayName);
-      update({ insectGroup: displayName });
+      updateEdits({ insectGroup: displayName });
     }
   }
 
@@ -61,7 +61,7 @@ export function EditorFields({
           initialText={values.flowerName}
           hint={isFlowerCarriedOver ? CARRY_OVER_STRINGS.hint : undefined}
           errorMessage={errors.flowerName}
-          onChangeText={(flowerName) => update({ flowerName })}
+          onChangeText={(flowerName) => updateEdits({ flowerName })}
         />
       </View>
       <View style={styles.section} onLayout={(event) => trackFields(event, 'insectName')}>
@@ -72,7 +72,7 @@ export function EditorFields({
           initialText={values.insectName}
           hint={values.insectName === '' ? EDITOR_STRINGS.insectNameHint : undefined}
           errorMessage={errors.insectName}
-          onChangeText={(insectName) => update({ insectName })}
+          onChangeText={(insectName) => updateEdits({ insectName })}
           onSelectGroup={fillGroup}
         />
         <GroupMismatchBanner form={form} />
@@ -82,7 +82,7 @@ export function EditorFields({
         <OptionTiles
           options={BEHAVIOUR_OPTIONS}
           selectedValues={[values.behaviour]}
-          onPress={(behaviour) => update({ behaviour })}
+          onPress={(behaviour) => updateEdits({ behaviour })}
         />
       </View>
       <View style={styles.section}>
@@ -93,7 +93,7 @@ export function EditorFields({
         <OptionTiles
           options={WEATHER_OPTIONS}
           selectedValues={[values.weather]}
-          onPress={(weather) => update({ weather })}
+          onPress={(weather) => updateEdits({ weather })}
         />
       </View>
       <View style={styles.section} onLayout={(event) => trackFields(event, 'memo')}>
@@ -104,7 +104,7 @@ export function EditorFields({
           defaultValue={values.memo}
           errorMessage={errors.memo}
           multiline
-          onChangeText={(memo) => update({ memo })}
+          onChangeText={(memo) => updateEdits({ memo })}
         />
       </View>
       <View style={styles.section}>

@@ -23,7 +23,7 @@ export function GroupMismatchBanner({ form }: { form: RecordForm }): ReactElemen
         <TextButton
           label={EDITOR_STRINGS.fixGroup}
           color={COLORS.warningText}
-          onPress={() => form.update({ insectGroup: dictionaryGroup })}
+          onPress={() => form.updateEdits({ insectGroup: dictionaryGroup })}
         />
       }
     />

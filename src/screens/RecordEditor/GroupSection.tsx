@@ -15,7 +15,7 @@ import { LABELS_BY_KEY } from '../../data/classifierLabels';
 import { FIELD_LABELS, GROUP_PICKER_STRINGS } from '../../data/strings/common';
 import { EDITOR_STRINGS } from '../../data/strings/recordEditor';
 import { findGroupKey } from '../../domain/names';
-import { FrameInvitation } from './FrameInvitation';
+import { FrameInsectButton } from './FrameInsectButton';
 import { SuggestionChips } from './SuggestionChips';
 import type { RecordForm } from './useRecordForm';
 
@@ -33,7 +33,7 @@ export function GroupSection({ form, onFrameInsect }: GroupSectionProps): ReactE
   const valueText = insectGroup ?? EDITOR_STRINGS.groupPlaceholder;
 
   function selectGroup(group: string | null): void {
-    form.update({ insectGroup: group });
+    form.updateEdits({ insectGroup: group });
     setIsSheetOpen(false);
   }
 
@@ -47,7 +47,7 @@ export function GroupSection({ form, onFrameInsect }: GroupSectionProps): ReactE
         <SuggestionChips suggestions={suggestions} insectGroup={insectGroup} onSelect={selectGroup} />
       ) : (
         <>
-          {onFrameInsect && <FrameInvitation onPress={onFrameInsect} />}
+          {onFrameInsect && <FrameInsectButton onPress={onFrameInsect} />}
           {form.draft.observation.insectGroup === null && (
             <GroupTiles selectedKey={groupKey} onSelect={selectGroup} />
           )}

@@ -36,12 +36,12 @@ export function PhotoViewer({ form, onClose }: PhotoViewerProps): ReactElement {
   const { photoPath, insectGroup, suggestions } = form.values;
 
   async function classifyRegion(): Promise<void> {
-    form.update({ suggestions: await classifyPhoto(runtime, photoPath, photoRef.current?.getRegion()) });
+    form.updateEdits({ suggestions: await classifyPhoto(runtime, photoPath, photoRef.current?.getRegion()) });
     setHasClassified(true);
   }
 
   function selectGroup(displayName: string): void {
-    form.update({ insectGroup: displayName });
+    form.updateEdits({ insectGroup: displayName });
     onClose();
   }
 

@@ -54,13 +54,13 @@ export function PositionSection({ form }: { form: RecordForm }): ReactElement {
     const isEdit = !isPositionEmpty(typed) || form.draft.observation.locationSource !== 'none';
     keystrokeCountRef.current += 1;
     setTypedPosition(typed);
-    form.update({ position: isEdit ? typed : undefined });
+    form.updateEdits({ position: isEdit ? typed : undefined });
   }
 
   function splitPastedPair(): void {
     const splitPosition = splitCoordinatePair(position);
     if (splitPosition !== position) {
-      form.update({ position: splitPosition });
+      form.updateEdits({ position: splitPosition });
     }
   }
 
@@ -68,7 +68,7 @@ export function PositionSection({ form }: { form: RecordForm }): ReactElement {
     const keystrokeCount = keystrokeCountRef.current;
     const location = await getCurrentLocation(runtime);
     if (keystrokeCountRef.current === keystrokeCount) {
-      form.update({ position: toPositionInput(location) });
+      form.updateEdits({ position: toPositionInput(location) });
     }
   }
 

@@ -29,8 +29,8 @@ export function RecordEditor({ draft, isLocating }: RecordEditorProps): ReactEle
   const runtime = useAppRuntime();
   const form = useRecordForm(draft);
   const fieldScroll = useFieldScroll();
-  const { blockedAction, cancelBlockedAction, leave } = useLeaveGuard(form.isDirty);
-  const saveRecord = useSaveRecord(form, { onInvalid: fieldScroll.scrollToField, onSaved: leave });
+  const { blockedAction, cancelBlockedAction, leaveScreen } = useLeaveGuard(form.isDirty);
+  const saveRecord = useSaveRecord(form, { onInvalid: fieldScroll.scrollToField, onSaved: leaveScreen });
   const [isDeleting, setIsDeleting] = useState(false);
   const [footerHeight, setFooterHeight] = useState(0);
   const isNew = draft.origin !== null;
@@ -38,13 +38,13 @@ export function RecordEditor({ draft, isLocating }: RecordEditorProps): ReactEle
   async function discardAndLeave(action: NavigationAction): Promise<void> {
     // A full disk must not keep the user in the editor. The first screen then offers the remaining draft.
     await discardDraft(runtime, draft.observation.id).catch(() => undefined);
-    leave(action);
+    leaveScreen(action);
   }
 
   async function deleteAndLeave(): Promise<void> {
     await deleteObservations(runtime, [draft.observation.id]);
     showToast('success', EDITOR_STRINGS.deleted);
-    leave(StackActions.pop());
+    leaveScreen(StackActions.pop());
   }
 
   return (

@@ -6,7 +6,7 @@ interface LeaveGuard {
   blockedAction: NavigationAction | null;
   cancelBlockedAction(): void;
   /** Removes the guard, then dispatches `action`. */
-  leave(action: NavigationAction): void;
+  leaveScreen(action: NavigationAction): void;
 }
 
 /** Blocks the back button and the swipe-back gesture while `isGuarded`. */
@@ -25,6 +25,6 @@ export function useLeaveGuard(isGuarded: boolean): LeaveGuard {
   return {
     blockedAction,
     cancelBlockedAction: () => setBlockedAction(null),
-    leave: (action) => setLeaveAction((current) => current ?? action),
+    leaveScreen: (action) => setLeaveAction((current) => current ?? action),
   };
 }

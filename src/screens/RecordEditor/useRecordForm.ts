@@ -13,11 +13,11 @@ export interface RecordForm {
   edits: RecordEdits;
   /** What the fields show: `edits` over the stored record. */
   values: Observation & { position: PositionInput; suggestions: Suggestion[] };
-  /** Empty until `validate` has been called. */
+  /** Empty until `validateForm` has been called. */
   errors: FieldErrors;
   isDirty: boolean;
-  update(changes: RecordEdits): void;
-  validate(): FieldErrors;
+  updateEdits(changes: RecordEdits): void;
+  validateForm(): FieldErrors;
 }
 
 /** Holds the editor's edits and stores each change for recovery. */
@@ -46,8 +46,8 @@ export function useRecordForm(draft: Draft): RecordForm {
     },
     errors: areErrorsShown ? validateEdits(edits) : {},
     isDirty: hasUnsavedChanges({ ...draft, edits }),
-    update: (changes) => setEdits((current) => ({ ...current, ...changes })),
-    validate() {
+    updateEdits: (changes) => setEdits((current) => ({ ...current, ...changes })),
+    validateForm() {
       setAreErrorsShown(true);
       return validateEdits(edits);
     },

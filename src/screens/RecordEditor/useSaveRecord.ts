@@ -68,7 +68,7 @@ export function useSaveRecord(form: RecordForm, { onInvalid, onSaved }: SaveCall
 
   function save(mode: SaveMode): void {
     Keyboard.dismiss();
-    const errors = form.validate();
+    const errors = form.validateForm();
     const invalidField = TYPED_FIELDS.find((field) => field in errors);
     if (invalidField === undefined) {
       void action.run(() => saveAndLeave(mode));

@@ -14,7 +14,6 @@ import { SurveyMenu } from '../../components/SurveyMenu';
 import { RECORD_LIST_STRINGS, SELECTION_STRINGS } from '../../data/strings/records';
 import { SURVEY_STRINGS } from '../../data/strings/surveys';
 import { findSurveyDetails, type SurveyDetails } from '../../database/totalsQueries';
-import { useLibraryPick } from '../../hooks/useLibraryPick';
 import { useQuery } from '../../hooks/useQuery';
 import { useRecordSelection } from '../../hooks/useRecordSelection';
 import type { ScreenProps } from '../../navigation/routes';
@@ -27,7 +26,6 @@ export function SurveyDetailScreen({ route, navigation }: ScreenProps<'SurveyDet
     useCallback((sql: SqlConnection) => findSurveyDetails(sql, surveyId), [surveyId]),
     surveyId,
   );
-  const openLibrary = useLibraryPick(surveyId);
   const selection = useRecordSelection();
   const [filter, setFilter] = useState<ObservationFilter>({});
   // A snapshot, so that the deletion dialog stays open while the deleted survey's photos are removed.
@@ -36,6 +34,10 @@ export function SurveyDetailScreen({ route, navigation }: ScreenProps<'SurveyDet
 
   function openCamera(): void {
     navigation.navigate('Camera', { surveyId });
+  }
+
+  function openLibrary(): void {
+    navigation.navigate('PhotoImport', { surveyId });
   }
 
   function changeFilter(nextFilter: ObservationFilter): void {

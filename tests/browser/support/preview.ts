@@ -75,3 +75,14 @@ export async function receiveSharedFile(
   const [download] = await Promise.all([page.waitForEvent('download'), share()]);
   return { fileName: download.suggestedFilename(), bytes: await readFile(await download.path()) };
 }
+
+export function scrollToText(
+  page: Page,
+  text: string | RegExp,
+  block: ScrollLogicalPosition = 'start',
+): Promise<void> {
+  return getVisibleText(page, text).evaluate(
+    (element, position) => element.scrollIntoView({ block: position }),
+    block,
+  );
+}

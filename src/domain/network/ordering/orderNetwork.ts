@@ -1,6 +1,5 @@
 import type { Network } from '../../../../types/network';
-import { sumValues } from '../../numbers';
-import { clamp } from '../../panZoom';
+import { clamp, sumValues } from '../../numbers';
 import { createRandom } from '../random';
 import { getBarycentre, siftLayer, sortLayer } from './heuristics';
 import { buildLayers, countCrossings, updatePositions, type Layers } from './layers';

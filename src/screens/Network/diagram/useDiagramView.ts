@@ -9,7 +9,8 @@ import type { OrderedNetwork } from '../../../domain/network/ordering/orderNetwo
 import { findRevealTransform } from '../../../domain/network/reveal';
 import type { Selection } from '../../../domain/network/selection';
 import type { TileGrid } from '../../../domain/network/tiles';
-import { clamp, getFitScale } from '../../../domain/panZoom';
+import { clamp } from '../../../domain/numbers';
+import { getFitScale } from '../../../domain/panZoom';
 import { usePanZoom, type PanZoom } from '../../../hooks/usePanZoom';
 
 const MIN_SCALE = 0.25;

@@ -10,7 +10,7 @@ import { Touchable } from '../../components/Touchable';
 import { EDITOR_STRINGS } from '../../data/strings/recordEditor';
 
 /** Invites the user to frame an insect that the classifier did not find. */
-export function FrameInvitation({ onPress }: { onPress(): void }): ReactElement {
+export function FrameInsectButton({ onPress }: { onPress(): void }): ReactElement {
   return (
     <Touchable label={EDITOR_STRINGS.frameInsect} onPress={onPress} style={[layoutStyles.row, styles.row]}>
       <Icon name="scan-outline" />
