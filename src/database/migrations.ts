@@ -42,8 +42,14 @@ CREATE TABLE observations (
 CREATE INDEX observations_by_time ON observations (survey_id, observed_at_epoch_ms);
 CREATE INDEX observations_by_date ON observations (survey_id, substr(observed_at, 1, 10));
 CREATE INDEX observations_by_flower ON observations (survey_id, flower_name_key, observed_at_epoch_ms DESC);
-CREATE INDEX observations_by_insect ON observations (survey_id, insect_name_key, flower_name_key);
-CREATE INDEX observations_by_group ON observations (survey_id, insect_group_key, flower_name_key);
+CREATE INDEX incomplete_observations ON observations (survey_id, observed_at_epoch_ms)
+  WHERE flower_name_key = '' OR insect_name_key = '';
+-- These three cover the name and network queries, which then read no table row.
+CREATE INDEX observations_by_flower_name ON observations (survey_id, flower_name_key, flower_name, updated_at);
+CREATE INDEX observations_by_insect_name
+  ON observations (survey_id, insect_name_key, insect_name, flower_name_key, insect_group_key, updated_at);
+CREATE INDEX observations_by_group
+  ON observations (survey_id, insect_group_key, insect_group, flower_name_key, updated_at);
 
 CREATE TABLE classifier_labels (
   key TEXT PRIMARY KEY,

@@ -3,18 +3,14 @@ import type { SqlConnection } from '../../types/services';
 import { getLocalDate } from '../domain/dateTime';
 import { findGroupKey } from '../domain/names';
 import type { NameCount, SurveySummary } from '../domain/summary/surveySummary';
-import { getPreferredSpellings } from './nameQueries';
-import { KEY_COLUMNS } from './observationColumns';
+import { listSurveyNames } from './nameQueries';
 import { countTotals } from './totalsQueries';
 
 async function countByName(sql: SqlConnection, surveyId: string, field: NameField): Promise<NameCount[]> {
-  const spellings = await getPreferredSpellings(sql, surveyId, field);
-  const rows = await sql.getAll<Omit<NameCount, 'name'>>(
-    `SELECT ${KEY_COLUMNS[field]} AS key, count(*) AS recordCount FROM observations
-     WHERE survey_id = ? AND ${KEY_COLUMNS[field]} > '' GROUP BY key ORDER BY recordCount DESC, key`,
-    [surveyId],
-  );
-  return rows.map((row) => ({ ...row, name: spellings.get(row.key) ?? row.key }));
+  const surveyNames = await listSurveyNames(sql, surveyId, field);
+  return surveyNames
+    .map(({ key, name, recordCount }) => ({ key, name, recordCount }))
+    .sort((a, b) => b.recordCount - a.recordCount);
 }
 
 type TimeCounts = Pick<SurveySummary, 'hours' | 'days' | 'unconfirmedTimeCount'>;

@@ -28,11 +28,18 @@ export async function countObservations(
   return row?.count ?? 0;
 }
 
+/** Seeks from each distinct key to the next in its index, so the time depends on the names and not on the records. */
 async function countNames(sql: SqlConnection, surveyId: string, field: NameField): Promise<number> {
   const column = KEY_COLUMNS[field];
   const row = await getFirstRow<{ count: number }>(
     sql,
-    `SELECT count(DISTINCT ${column}) AS count FROM observations WHERE survey_id = ? AND ${column} > ''`,
+    `WITH RECURSIVE names (key) AS (
+       VALUES ('')
+       UNION ALL
+       SELECT (SELECT min(${column}) FROM observations WHERE survey_id = ? AND ${column} > names.key)
+       FROM names WHERE key IS NOT NULL
+     )
+     SELECT count(*) AS count FROM names WHERE key > ''`,
     [surveyId],
   );
   return row?.count ?? 0;

@@ -1,15 +1,28 @@
+import type { NameField } from '../../../types/models';
 import type { Network } from '../../../types/network';
+import type { SqlConnection } from '../../../types/services';
 import type { Database } from '../../database/database';
-import { getPreferredSpellings } from '../../database/nameQueries';
+import { listSurveyNames } from '../../database/nameQueries';
 import type { CsvRecord } from '../../domain/csv/csvRecord';
 import { buildCsvRow, encodeCsvHeader, encodeCsvRows, type CsvColumns } from '../../domain/csv/encodeCsv';
-import { toNameKey } from '../../domain/names';
 import type { WriteChunk } from '../../domain/zip/zipWriter';
 import type { Progress } from '../progress';
 import type { RecordPages } from './recordPages';
 
+/** Maps each stored spelling of `field` to the most frequent spelling of the same name. */
+async function mapSpellings(
+  sql: SqlConnection,
+  surveyId: string | null,
+  field: NameField,
+): Promise<Map<string, string>> {
+  const surveyNames = await listSurveyNames(sql, surveyId, field);
+  return new Map(
+    surveyNames.flatMap(({ name, variants }) => variants.map((variant) => [variant.name, name])),
+  );
+}
+
 function getPreferredSpelling(spellings: Map<string, string>, name: string): string {
-  return spellings.get(toNameKey(name)) ?? name;
+  return spellings.get(name) ?? name;
 }
 
 /** Writes one row per record. Names get their preferred spelling, so that counts by name equal the network's. */
@@ -22,9 +35,9 @@ export async function writeRecordCsv(
 ): Promise<void> {
   const surveyNames = new Map(pages.surveys.map((survey) => [survey.id, survey.name]));
   const spellings = await database.read(async (sql) => ({
-    flowerName: await getPreferredSpellings(sql, pages.surveyId, 'flowerName'),
-    insectGroup: await getPreferredSpellings(sql, pages.surveyId, 'insectGroup'),
-    insectName: await getPreferredSpellings(sql, pages.surveyId, 'insectName'),
+    flowerName: await mapSpellings(sql, pages.surveyId, 'flowerName'),
+    insectGroup: await mapSpellings(sql, pages.surveyId, 'insectGroup'),
+    insectName: await mapSpellings(sql, pages.surveyId, 'insectName'),
   }));
 
   await write(encodeCsvHeader(Object.keys(columns)));
