@@ -33,6 +33,15 @@ function isRetypedLocation(location: ObservationLocation, observation: Observati
   );
 }
 
+export function omitUnchangedFields<Fields extends object>(
+  observation: Observation,
+  fields: Fields,
+): Partial<Fields> {
+  return Object.fromEntries(
+    Object.entries(fields).filter(([field, value]) => value !== observation[field as keyof Observation]),
+  ) as Partial<Fields>;
+}
+
 /** Returns, in stored form, the fields in which `edits` differ from `observation`. Throws on invalid `edits`. */
 export function getObservationChanges({ observation, edits }: Draft): ObservationChanges {
   const { position: _position, suggestions: _suggestions, ...fields } = edits;
@@ -42,9 +51,7 @@ export function getObservationChanges({ observation, edits }: Draft): Observatio
     ...textFields,
     ...(location && !isRetypedLocation(location, observation) ? location : {}),
   };
-  return Object.fromEntries(
-    Object.entries(values).filter(([field, value]) => value !== observation[field as keyof Observation]),
-  );
+  return omitUnchangedFields(observation, values);
 }
 
 export function hasNewSuggestions({ suggestions, edits }: Draft): boolean {

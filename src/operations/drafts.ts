@@ -5,7 +5,7 @@ import { findObservation } from '../database/observationRepository';
 import { insertPendingDeletions } from '../database/pendingDeletionRepository';
 import { listSuggestions } from '../database/suggestionRepository';
 import { findSurvey } from '../database/surveyRepository';
-import { hasUnsavedChanges } from '../domain/recordEdits';
+import { hasUnsavedChanges, omitUnchangedFields } from '../domain/recordEdits';
 import { deletePendingPhotos } from './photoCleanup';
 import { getTimestamp, type AppRuntime } from './runtime';
 
@@ -35,7 +35,9 @@ export function storeDraftEdits(
   return runtime.database.transact(async (sql) => {
     const draft = await loadDraft(sql, observationId);
     if (draft !== null && hasUnsavedChanges({ ...draft, edits })) {
-      await writeDraft(sql, { ...draft, edits }, getTimestamp(runtime));
+      // An edit that equals the record would undo a later bulk edit when the draft is resumed.
+      const changedEdits = omitUnchangedFields(draft.observation, edits);
+      await writeDraft(sql, { ...draft, edits: changedEdits }, getTimestamp(runtime));
     } else {
       await deleteDraftRow(sql, observationId);
     }

@@ -34,3 +34,11 @@ test("a moved record's draft survives the deletion of its previous survey", asyn
 
   expect((await runtime.database.read(findLatestDraft)).edits).toEqual({ memo: '書きかけ' });
 });
+
+test('a draft omits a field that was typed back to its value, so it cannot undo a bulk edit', async () => {
+  const { runtime } = await createDevice([{ id: 'a', flowerName: 'キク' }]);
+
+  await storeDraftEdits(runtime, 'a', { flowerName: 'キク', memo: '書きかけ' });
+
+  expect((await runtime.database.read(findLatestDraft)).edits).toEqual({ memo: '書きかけ' });
+});
