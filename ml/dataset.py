@@ -3,7 +3,7 @@
 import csv
 import zlib
 from collections import Counter
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from pathlib import Path
 
 from PIL import Image
@@ -19,6 +19,13 @@ CALIBRATION_PERCENT = 6
 SPIPOLL_CAPTION_HEIGHT = 13
 
 
+@dataclass(frozen=True)
+class Square:
+    center_x: float
+    center_y: float
+    size: float
+
+
 @dataclass
 class Photo:
     image: Image.Image
@@ -28,6 +35,8 @@ class Photo:
     taxon_index: int = NO_TAXON_INDEX
     # The insect's opacity, with the size of `image`; None until `assign_masks` has run.
     mask: Image.Image | None = None
+    # The most insect-like parts of a `none` photo; empty until `assign_hard_negatives` has run.
+    hard_negatives: list[Square] = field(default_factory=list)
 
 
 def read_photo(row: dict[str, str], photo_directory: Path) -> Photo:

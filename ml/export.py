@@ -4,24 +4,12 @@ import json
 from pathlib import Path
 
 import keras
-import numpy as np
 import tensorflow as tf
 
 from dataset import LABELS
-from network import BOX_UNIT, CELL_SIZE
+from network import decode_cells
 
 INPUT_SIZE = 224
-CELL_COUNT = INPUT_SIZE // CELL_SIZE
-
-
-def decode_cells(cells: tf.Tensor) -> tf.Tensor:
-    """Returns presence, centre x, centre y and size per cell; the last three in input pixels."""
-    centers = (np.arange(CELL_COUNT, dtype=np.float32) + 0.5) * CELL_SIZE
-    cell_centers = np.stack(np.meshgrid(centers, centers), axis=-1)
-    presence = tf.sigmoid(cells[..., :1])
-    center = cell_centers + cells[..., 1:3] * BOX_UNIT
-    size = tf.exp(cells[..., 3:]) * BOX_UNIT
-    return tf.concat([presence, center, size], axis=-1)
 
 
 def convert_network(network: keras.Model, temperature: float) -> bytes:

@@ -2,6 +2,7 @@
 
 import keras
 import numpy as np
+import tensorflow as tf
 from numpy.typing import NDArray
 from PIL import Image
 
@@ -41,6 +42,16 @@ def build_locator(backbone: keras.Model) -> keras.Model:
     )
     cells = keras.layers.Conv2D(4, 1, kernel_initializer="zeros")(apply_norm_and_relu(features))
     return keras.Model([fine, coarse], cells, name="locator")
+
+
+def decode_cells(cells: tf.Tensor) -> tf.Tensor:
+    """Returns presence, centre x, centre y and size per cell; the last three in input pixels."""
+    centers = (np.arange(cells.shape[1], dtype=np.float32) + 0.5) * CELL_SIZE
+    cell_centers = np.stack(np.meshgrid(centers, centers), axis=-1)
+    presence = tf.sigmoid(cells[..., :1])
+    center = cell_centers + cells[..., 1:3] * BOX_UNIT
+    size = tf.exp(cells[..., 3:]) * BOX_UNIT
+    return tf.concat([presence, center, size], axis=-1)
 
 
 def build_network(backbone: keras.Model, taxon_count: int) -> keras.Model:

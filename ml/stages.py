@@ -15,6 +15,7 @@ from views import ViewSampler
 BATCH_SIZE = 48
 WARMUP_STEP_COUNT = 60
 BATCH_NORM_STEP_COUNT = 60
+EMA_MOMENTUM = 0.995
 
 
 @dataclass(frozen=True)
@@ -30,9 +31,10 @@ class Stage:
 BOOTSTRAP_STAGE = Stage("bootstrap", 128, 12, 1.5e-3, 0)
 MASKED_STAGES = (
     Stage("small", 128, 20, 1.5e-3, 1.1e-3),
-    Stage("medium", 160, 16, 1.1e-3, 4e-4),
-    Stage("full", 224, 4, 4e-4, 2e-5),
+    Stage("medium", 160, 13, 1.1e-3, 3e-4),
 )
+# Adds the hard negatives that the network of the previous stage finds.
+FINAL_STAGE = Stage("final", 224, 5, 4e-4, 2e-5)
 
 
 def create_batches(photos: list[Photo], view_size: int) -> Iterator[Example]:
@@ -50,14 +52,17 @@ def create_batches(photos: list[Photo], view_size: int) -> Iterator[Example]:
 
 
 def create_optimizer(stage: Stage, step_count: int) -> keras.Optimizer:
+    warmup_step_count = min(WARMUP_STEP_COUNT, step_count // 4)
     schedule = keras.optimizers.schedules.CosineDecay(
         initial_learning_rate=1e-5,
         warmup_target=stage.peak_learning_rate,
-        warmup_steps=WARMUP_STEP_COUNT,
-        decay_steps=step_count - WARMUP_STEP_COUNT,
+        warmup_steps=warmup_step_count,
+        decay_steps=step_count - warmup_step_count,
         alpha=stage.final_learning_rate / stage.peak_learning_rate,
     )
-    optimizer = keras.optimizers.AdamW(schedule, weight_decay=0.05, use_ema=True, ema_momentum=0.995)
+    # In a short stage, EMA_MOMENTUM would leave the average near the initial weights.
+    ema_momentum = min(EMA_MOMENTUM, 1 - 4 / step_count)
+    optimizer = keras.optimizers.AdamW(schedule, weight_decay=0.05, use_ema=True, ema_momentum=ema_momentum)
     optimizer.exclude_from_weight_decay(var_names=["gamma", "beta", "bias"])
     return optimizer
 

@@ -8,20 +8,13 @@ from itertools import accumulate
 import numpy as np
 from PIL import Image, ImageEnhance, ImageFilter, ImageStat
 
-from dataset import NO_TAXON_INDEX, NONE_INDEX, Photo, compute_sampling_weights
+from dataset import NO_TAXON_INDEX, NONE_INDEX, Photo, Square, compute_sampling_weights
 
 BILINEAR = Image.Resampling.BILINEAR
 # A smaller crop of a 256-pixel training photo has too little detail.
 MIN_CROP_SIZE = 80
 # A steep curve makes a pasted insect opaque and removes the remaining background around it.
 OPACITY_BY_MASK_VALUE = [min(max(2 * value - 70, 0), 255) for value in range(256)]
-
-
-@dataclass(frozen=True)
-class Square:
-    center_x: float
-    center_y: float
-    size: float
 
 
 @dataclass(frozen=True)
@@ -125,8 +118,14 @@ class ViewSampler:
         if self.insects[0].mask is None:
             view = random.choices([self.sample_crop, self.sample_flower], [6, 1])[0]()
         else:
-            samplers = [self.sample_crop, self.sample_composite, self.sample_background]
-            view = random.choices(samplers, [57, 29, 14])[0]()
+            samplers = [
+                self.sample_crop,
+                self.sample_composite,
+                self.sample_background,
+                self.sample_hard_negative,
+            ]
+            weights = [62, 18, 7, 13] if self.flowers[0].hard_negatives else [57, 29, 14, 0]
+            view = random.choices(samplers, weights)[0]()
         return replace(view, image=distort_colours(view.image))
 
     def sample_insect(self) -> Photo:
@@ -140,6 +139,12 @@ class ViewSampler:
     def sample_flower(self) -> View:
         photo = random.choice(self.flowers)
         return rotate_randomly(crop_randomly(photo, self.view_size, min_scale=0.3))
+
+    def sample_hard_negative(self) -> View:
+        photo = random.choice(self.flowers)
+        square = random.choice(photo.hard_negatives)
+        size = max(square.size, MIN_CROP_SIZE) * sample_log_uniform(1, 1.9)
+        return rotate_randomly(crop_view(photo, replace(square, size=size), self.view_size))
 
     def sample_surroundings(self) -> View:
         """Returns a part of an insect photo without the insect: leaves, bark, a wall or a hand."""
