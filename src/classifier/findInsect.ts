@@ -10,8 +10,10 @@ import {
 } from './regions';
 import { averageProbabilities, getInsectProbability } from './suggestions';
 
+/** Limited by the time that JavaScript needs to decode the pixels. */
 const DETAILED_SCAN_PIXEL_COUNT = 416 * 416;
 const MAX_CANDIDATE_COUNT = 2;
+/** The search stops at the first close-up that reaches this probability. */
 const CERTAIN_INSECT_PROBABILITY = 0.95;
 
 export interface SearchContext {
@@ -20,6 +22,7 @@ export interface SearchContext {
   predict: Predict;
 }
 
+/** Runs the model on tiles of `area` resized by `scale`, and returns the detections in image pixels. */
 async function scanArea(context: SearchContext, area: Rect, scale: number): Promise<Detection[]> {
   const pixels = await context.readPixels(area, scaleSize(area, scale));
   const detections: Detection[] = [];
@@ -46,7 +49,10 @@ async function classifyCloseUp(context: SearchContext, detection: Detection): Pr
   return averageProbabilities(predictions.map((prediction) => prediction.probabilities));
 }
 
-/** Returns the label probabilities of the most probable insect in `area`. */
+/**
+ * Returns the label probabilities of the most probable insect in `area`. The first scan fits the area into one
+ * tile; the second magnifies it to find a small insect.
+ */
 export async function findInsect(context: SearchContext, area: Rect): Promise<number[]> {
   const scans = [
     { scale: INPUT_SIZE / Math.max(area.width, area.height), candidateCount: 1 },

@@ -1,9 +1,11 @@
 import type { NormalizedRect, Rect, Size } from '../../types/services';
 import { INPUT_SIZE, type Detection } from './model';
 
-/** A close-up is this many times the size of its insect. ml/calibration.py uses the same value. */
+/** A close-up is this many times the size of its insect. */
 const CROP_MARGIN = 1.4;
 const MIN_CROP_SIZE = 80;
+/** Training stretches views by at most this ratio. */
+const MAX_CROP_ASPECT_RATIO = 1.2;
 const MIN_TILE_OVERLAP = 32;
 
 function clamp(value: number, minimum: number, maximum: number): number {
@@ -33,15 +35,17 @@ export function getTileOffsets(length: number): number[] {
   return Array.from({ length: stepCount + 1 }, (_, index) => Math.round((lastOffset * index) / stepCount));
 }
 
-/** Returns the square around `detection`, moved and shrunk to fit inside an image of `imageSize`. */
+/** Returns the square around `detection`, moved and trimmed to fit inside an image of `imageSize`. */
 export function getCloseUpRect(detection: Detection, imageSize: Size): Rect {
-  const size = Math.round(Math.max(detection.size * CROP_MARGIN, MIN_CROP_SIZE));
-  const edge = Math.min(size, imageSize.width, imageSize.height);
+  const maxSize = Math.min(imageSize.width, imageSize.height) * MAX_CROP_ASPECT_RATIO;
+  const size = Math.round(clamp(detection.size * CROP_MARGIN, MIN_CROP_SIZE, maxSize));
+  const width = Math.min(size, imageSize.width);
+  const height = Math.min(size, imageSize.height);
   return {
-    x: clamp(Math.round(detection.centerX - edge / 2), 0, imageSize.width - edge),
-    y: clamp(Math.round(detection.centerY - edge / 2), 0, imageSize.height - edge),
-    width: edge,
-    height: edge,
+    x: clamp(Math.round(detection.centerX - width / 2), 0, imageSize.width - width),
+    y: clamp(Math.round(detection.centerY - height / 2), 0, imageSize.height - height),
+    width,
+    height,
   };
 }
 
