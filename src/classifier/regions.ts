@@ -1,4 +1,5 @@
 import type { NormalizedRect, Rect, Size } from '../../types/services';
+import { clamp } from '../domain/numbers';
 import { INPUT_SIZE, type Detection } from './model';
 
 /** A close-up is this many times the size of its insect. */
@@ -7,10 +8,6 @@ const MIN_CROP_SIZE = 80;
 /** Training stretches views by at most this ratio. */
 const MAX_CROP_ASPECT_RATIO = 1.2;
 const MIN_TILE_OVERLAP = 32;
-
-function clamp(value: number, minimum: number, maximum: number): number {
-  return Math.min(Math.max(value, minimum), maximum);
-}
 
 /** Returns the pixels of an image of `imageSize` that `region` covers; at least one. */
 export function toPixelRect(region: NormalizedRect, imageSize: Size): Rect {
