@@ -4,7 +4,7 @@ import { Text, useWindowDimensions, type TextProps } from 'react-native';
 import { COLORS } from '../../constants/colors';
 import { MAX_COMPACT_FONT_SCALE, MAX_FONT_SCALE, TEXT_STYLES, type TextVariant } from '../../constants/fonts';
 
-export interface AppTextProps extends TextProps {
+interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: string;
   align?: 'left' | 'center' | 'right';

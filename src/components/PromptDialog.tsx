@@ -1,8 +1,8 @@
-import { useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { COLORS } from '../../constants/colors';
 import { COMMON_STRINGS } from '../data/strings/common';
-import { useAsyncAction } from '../hooks/useAsyncAction';
+import { useTextEntry } from '../hooks/useTextEntry';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Dialog } from './Dialog';
@@ -30,20 +30,14 @@ export function PromptDialog({
   onSubmit,
   onCancel,
 }: PromptDialogProps): ReactElement {
-  const action = useAsyncAction();
-  const textRef = useRef(initialText);
-
-  function submitText(): void {
-    void action.run(() => onSubmit(textRef.current));
-  }
-
+  const entry = useTextEntry(initialText, onSubmit);
   return (
     <Dialog
       title={title}
       onClose={onCancel}
       buttons={[
         <Button key="cancel" label={COMMON_STRINGS.cancel} variant="outlined" onPress={onCancel} />,
-        <Button key="confirm" label={confirmLabel} isBusy={action.isRunning} onPress={submitText} />,
+        <Button key="confirm" label={confirmLabel} isBusy={entry.isSubmitting} onPress={entry.submitText} />,
       ]}
     >
       {message && <AppText color={COLORS.textSecondary}>{message}</AppText>}
@@ -51,15 +45,12 @@ export function PromptDialog({
         label={fieldLabel}
         placeholder={placeholder}
         defaultValue={initialText}
-        errorMessage={action.errorMessage}
+        errorMessage={entry.errorMessage}
         autoFocus
         returnKeyType="done"
         submitBehavior="submit"
-        onChangeText={(text) => {
-          textRef.current = text;
-          action.clearError();
-        }}
-        onSubmitEditing={submitText}
+        onChangeText={entry.changeText}
+        onSubmitEditing={entry.submitText}
       />
     </Dialog>
   );

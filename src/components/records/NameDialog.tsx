@@ -1,8 +1,8 @@
-import { useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { COMMON_STRINGS } from '../../data/strings/common';
 import { nameSchema, parseText } from '../../domain/textSchemas';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useTextEntry } from '../../hooks/useTextEntry';
 import { Button } from '../Button';
 import { Dialog } from '../Dialog';
 import { NameInput } from '../NameInput';
@@ -28,20 +28,14 @@ export function NameDialog({
   onSubmit,
   onCancel,
 }: NameDialogProps): ReactElement {
-  const action = useAsyncAction();
-  const textRef = useRef(initialText);
+  const entry = useTextEntry(initialText, (text) => onSubmit(parseText(nameSchema, text)));
   return (
     <Dialog
       title={title}
       onClose={onCancel}
       buttons={[
         <Button key="cancel" label={COMMON_STRINGS.cancel} variant="outlined" onPress={onCancel} />,
-        <Button
-          key="confirm"
-          label={confirmLabel}
-          isBusy={action.isRunning}
-          onPress={() => action.run(async () => onSubmit(parseText(nameSchema, textRef.current)))}
-        />,
+        <Button key="confirm" label={confirmLabel} isBusy={entry.isSubmitting} onPress={entry.submitText} />,
       ]}
     >
       <NameInput
@@ -49,11 +43,8 @@ export function NameDialog({
         surveyId={surveyId}
         insectGroup={null}
         initialText={initialText}
-        errorMessage={action.errorMessage}
-        onChangeText={(text) => {
-          textRef.current = text;
-          action.clearError();
-        }}
+        errorMessage={entry.errorMessage}
+        onChangeText={entry.changeText}
       />
     </Dialog>
   );
